@@ -1,0 +1,30 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { npm, root } from './shell.mjs';
+
+const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;
+
+async function precompress(path) {
+  const bytes = await readFile(path);
+  await Promise.all([
+    promisify(brotliCompress)(bytes).then((packed) => writeFile(`${path}.br`, packed)),
+    promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${path}.gz`, packed)),
+  ]);
+}
+
+export const webBuild = {
+  label: 'Building the web app (about two minutes the first time)',
+  sources: ['mobile', 'contract/src'],
+  async build(outdir) {
+    const fromApp = relative(join(root, 'mobile'), outdir);
+    await npm(['run', 'export:web', '-w', 'mobile', '--', '--output-dir', fromApp]);
+    const files = await readdir(outdir, { recursive: true });
+    await Promise.all(
+      files
+        .filter((file) => COMPRESSIBLE.test(file))
+        .map((file) => precompress(join(outdir, file))),
+    );
+  },
+};
