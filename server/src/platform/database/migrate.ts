@@ -2,9 +2,8 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import type pg from 'pg';
 import { OperatorError } from '../operatorError';
 import { migrationsDir } from '../packagePaths';
+import { ADVISORY_LOCKS } from './advisoryLocks';
 import { inTransaction } from './inTransaction';
-
-const MIGRATION_LOCK = 0x61_72_74_01;
 
 export interface Migration {
   hash: string;
@@ -44,7 +43,7 @@ export async function applyMigrations(
   client: pg.ClientBase,
   migrations: Migration[],
 ): Promise<void> {
-  await client.query('select pg_advisory_xact_lock($1)', [MIGRATION_LOCK]);
+  await client.query('select pg_advisory_xact_lock($1)', [ADVISORY_LOCKS.migration]);
   const applied = await appliedMigrations(client);
   refuseUnknownMigrations(applied, migrations);
   if (applied.length === 0) {
