@@ -1,0 +1,2 @@
+export { expect } from './chromium';
+export { setUpWebApp, type OpenOptions, type WebApp } from './webApp';
