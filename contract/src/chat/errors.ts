@@ -1,0 +1,3 @@
+import type { Refusals } from '../route';
+
+export const chatErrors = {} as const satisfies Refusals;

@@ -1,0 +1,3 @@
+import type { Refusals } from '../route';
+
+export const mediaErrors = {} as const satisfies Refusals;

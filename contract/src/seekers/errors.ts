@@ -1,0 +1,3 @@
+import type { Refusals } from '../route';
+
+export const seekersErrors = {} as const satisfies Refusals;
