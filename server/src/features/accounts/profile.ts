@@ -1,0 +1,84 @@
+import type { Profile, ProfileChange } from '@art-jobs/contract/accounts/schemas';
+import { eq, isNotNull } from 'drizzle-orm';
+import type { Queryable } from '../../platform/database/database';
+import { ApiError, found } from '../../platform/http/ApiError';
+import type { Viewer } from '../../platform/http/viewer';
+import type { Platform } from '../../platform/platform';
+import { institutions, members } from '../institutions/tables';
+import { mediaUrl } from '../media/links';
+import { seekers } from '../seekers/tables';
+import { users } from './tables';
+
+export async function readProfile(
+  platform: Platform,
+  viewer: Pick<Viewer, 'userId' | 'sessionId'>,
+): Promise<Profile> {
+  const [row] = await platform.db
+    .select({
+      user: {
+        id: users.id,
+        role: users.role,
+        displayName: users.displayName,
+        phone: users.phone,
+        email: users.email,
+        avatarPath: users.avatarPath,
+        notifications: users.notifications,
+        createdAt: users.createdAt,
+      },
+      seeker: {
+        userId: seekers.userId,
+        discipline: seekers.discipline,
+        city: seekers.city,
+        yearsExp: seekers.yearsExp,
+        salaryMin: seekers.salaryMin,
+        salaryMax: seekers.salaryMax,
+        status: seekers.status,
+        bio: seekers.bio,
+        visible: seekers.visible,
+        updatedAt: seekers.updatedAt,
+      },
+      member: { title: members.title, isOwner: members.isOwner },
+      institution: {
+        id: institutions.id,
+        name: institutions.name,
+        city: institutions.city,
+        disciplines: institutions.disciplines,
+        verifyState: institutions.verifyState,
+      },
+      suspended: isNotNull(institutions.suspendedAt).mapWith(Boolean),
+    })
+    .from(users)
+    .leftJoin(seekers, eq(seekers.userId, users.id))
+    .leftJoin(members, eq(members.userId, users.id))
+    .leftJoin(institutions, eq(institutions.id, members.institutionId))
+    .where(eq(users.id, viewer.userId));
+  const { user, seeker, member, institution, suspended } = found(row, 'unauthenticated');
+  const { avatarPath, ...account } = user;
+  return {
+    ...account,
+    avatarUrl: avatarPath && mediaUrl(platform, viewer, avatarPath),
+    seeker,
+    membership: member && institution && { ...member, institution: { ...institution, suspended } },
+  };
+}
+
+export async function updateUser(
+  db: Queryable,
+  userId: string,
+  change: Partial<typeof users.$inferInsert>,
+): Promise<void> {
+  if (Object.values(change).every((value) => value === undefined)) return;
+  await db.update(users).set(change).where(eq(users.id, userId));
+}
+
+export async function changeProfile(
+  platform: Platform,
+  viewer: Viewer,
+  change: ProfileChange,
+): Promise<Profile> {
+  // Nothing could switch a staff account back.
+  const isStaff = viewer.role === 'admin' || viewer.role === 'consultant';
+  if (change.role && isStaff) throw new ApiError('staff_role_fixed');
+  await updateUser(platform.db, viewer.userId, change);
+  return readProfile(platform, viewer);
+}

@@ -1,0 +1,26 @@
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../../platform/database/database';
+import { ApiError } from '../../platform/http/ApiError';
+import { users } from './tables';
+
+export type User = typeof users.$inferSelect;
+export type NewUser = Pick<
+  typeof users.$inferInsert,
+  'role' | 'displayName' | 'email' | 'passwordHash'
+>;
+
+export async function createUser(db: Queryable, now: Date, user: NewUser): Promise<User> {
+  const createdAt = now.toISOString();
+  const [created] = await db
+    .insert(users)
+    .values({ ...user, createdAt, lastActiveAt: createdAt })
+    .onConflictDoNothing()
+    .returning();
+  if (!created) throw new ApiError('email_taken');
+  return created;
+}
+
+export async function findUserByEmail(db: Queryable, email: string): Promise<User | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.email, email));
+  return user;
+}

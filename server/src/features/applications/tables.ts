@@ -1,0 +1,32 @@
+import { applicationStates } from '@art-jobs/contract/vocabulary';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
+import { institutions } from '../institutions/tables';
+import { jobs } from '../jobs/tables';
+
+export const applications = pgTable(
+  'applications',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    institutionId: uuid()
+      .notNull()
+      .references(() => institutions.id),
+    seekerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    state: text({ enum: applicationStates }).notNull(),
+    /** The job's salary when she applied. */
+    salaryMin: integer().notNull(),
+    salaryMax: integer().notNull(),
+    createdAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (table) => [
+    uniqueIndex('applications_once').on(table.seekerId, table.jobId),
+    index().on(table.seekerId, table.institutionId),
+  ],
+);

@@ -1,0 +1,5 @@
+import type { Context, Feature } from '../../platform/feature';
+
+export function createJobsFeature(_context: Context): Feature {
+  return { handlers: {} };
+}
