@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
-import { lacks } from './server/src/testing/requirements';
+import { lacks } from './server/src/testing/requirements.ts';
 
 type ProjectOptions = NonNullable<TestProjectInlineConfiguration['test']>;
 
