@@ -61,6 +61,33 @@ CREATE TABLE "conversations" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "consultant_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"job_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"requested_by" uuid NOT NULL,
+	"note" text NOT NULL,
+	"state" text NOT NULL,
+	"consultant_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shortlist_entries" (
+	"request_id" uuid NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "shortlist_entries_request_id_seeker_id_pk" PRIMARY KEY("request_id","seeker_id")
+);
+--> statement-breakpoint
+CREATE TABLE "colleague_invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "colleague_invites_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "held_credit_codes" (
 	"credit_code" text NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -70,6 +97,7 @@ CREATE TABLE "held_credit_codes" (
 CREATE TABLE "institutions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"folded_name" text DEFAULT '' NOT NULL,
 	"credit_code" text NOT NULL,
 	"city" text NOT NULL,
 	"disciplines" text[] NOT NULL,
@@ -88,6 +116,25 @@ CREATE TABLE "members" (
 	"title" text NOT NULL,
 	"is_owner" boolean NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shown_submissions" (
+	"admin_id" uuid NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	CONSTRAINT "shown_submissions_admin_id_institution_id_pk" PRIMARY KEY("admin_id","institution_id")
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"institution_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"credit_code" text NOT NULL,
+	"licence_path" text NOT NULL,
+	"state" text NOT NULL,
+	"reject_reason" text,
+	"is_correction" boolean DEFAULT false NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "jobs" (
@@ -110,6 +157,24 @@ CREATE TABLE "jobs" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "learning_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"cover_path" text NOT NULL,
+	"body" text NOT NULL,
+	"video_path" text,
+	"discipline" text,
+	"publish_date" date NOT NULL,
+	CONSTRAINT "learning_items_one_a_day" UNIQUE("publish_date")
+);
+--> statement-breakpoint
+CREATE TABLE "learning_reads" (
+	"user_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "learning_reads_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"path" text PRIMARY KEY NOT NULL,
 	"thumb_path" text NOT NULL,
@@ -129,8 +194,21 @@ CREATE TABLE "reports" (
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
 	"subject_user_id" uuid,
+	"institution_id" uuid,
+	"category" text DEFAULT 'other' NOT NULL,
 	"reason" text NOT NULL,
+	"evidence" jsonb,
 	"state" text NOT NULL,
+	"action" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"actor_id" uuid,
+	"action" text NOT NULL,
+	"subject_user_id" uuid,
+	"label" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -155,6 +233,16 @@ CREATE TABLE "seekers" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"state" text NOT NULL,
+	"reply" text,
+	"replied_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -172,22 +260,60 @@ ALTER TABLE "applications" ADD CONSTRAINT "applications_institution_id_instituti
 ALTER TABLE "applications" ADD CONSTRAINT "applications_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_consultant_id_users_id_fk" FOREIGN KEY ("consultant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_entries" ADD CONSTRAINT "shortlist_entries_request_id_consultant_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."consultant_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shortlist_entries" ADD CONSTRAINT "shortlist_entries_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "colleague_invites" ADD CONSTRAINT "colleague_invites_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "held_credit_codes" ADD CONSTRAINT "held_credit_codes_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shown_submissions" ADD CONSTRAINT "shown_submissions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shown_submissions" ADD CONSTRAINT "shown_submissions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learning_reads" ADD CONSTRAINT "learning_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "learning_reads" ADD CONSTRAINT "learning_reads_item_id_learning_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."learning_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_log" ADD CONSTRAINT "staff_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_log" ADD CONSTRAINT "staff_log_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seekers" ADD CONSTRAINT "seekers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_once" ON "applications" USING btree ("seeker_id","job_id");--> statement-breakpoint
 CREATE INDEX "applications_seeker_id_institution_id_index" ON "applications" USING btree ("seeker_id","institution_id");--> statement-breakpoint
 CREATE INDEX "conversations_seeker_id_institution_id_index" ON "conversations" USING btree ("seeker_id","institution_id");--> statement-breakpoint
+CREATE INDEX "consultant_requests_institution_id_created_at_id_index" ON "consultant_requests" USING btree ("institution_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "consultant_requests_state_created_at_id_index" ON "consultant_requests" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "consultant_requests_consultant_id_state_created_at_index" ON "consultant_requests" USING btree ("consultant_id","state","created_at");--> statement-breakpoint
+CREATE INDEX "consultant_requests_requested_by_index" ON "consultant_requests" USING btree ("requested_by");--> statement-breakpoint
+CREATE INDEX "consultant_requests_job_id_index" ON "consultant_requests" USING btree ("job_id");--> statement-breakpoint
+CREATE INDEX "shortlist_entries_seeker_id_index" ON "shortlist_entries" USING btree ("seeker_id");--> statement-breakpoint
+CREATE INDEX "colleague_invites_institution_id_index" ON "colleague_invites" USING btree ("institution_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "institutions_approved_code" ON "institutions" USING btree ("credit_code") WHERE verify_state = 'approved' and dissolved_at is null;--> statement-breakpoint
-CREATE INDEX "members_institution_id_index" ON "members" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "institutions_created_at_id_index" ON "institutions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "institutions_licence_path_index" ON "institutions" USING btree ("licence_path");--> statement-breakpoint
+CREATE INDEX "members_institution_id_joined_at_user_id_index" ON "members" USING btree ("institution_id","joined_at","user_id");--> statement-breakpoint
+CREATE INDEX "submissions_state_submitted_at_institution_id_index" ON "submissions" USING btree ("state","submitted_at","institution_id");--> statement-breakpoint
+CREATE INDEX "submissions_licence_path_index" ON "submissions" USING btree ("licence_path");--> statement-breakpoint
+CREATE INDEX "learning_items_cover_path_index" ON "learning_items" USING btree ("cover_path");--> statement-breakpoint
+CREATE INDEX "learning_items_video_path_index" ON "learning_items" USING btree ("video_path");--> statement-breakpoint
+CREATE INDEX "learning_reads_item_id_index" ON "learning_reads" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "reports_subject_user_id_index" ON "reports" USING btree ("subject_user_id");--> statement-breakpoint
-CREATE INDEX "blocks_institution_id_index" ON "blocks" USING btree ("institution_id");
+CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_state_created_at_id_index" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_once" ON "reports" USING btree ("target_id","reporter_id") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "staff_log_created_at_id_index" ON "staff_log" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "staff_log_actor_id_index" ON "staff_log" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "staff_log_subject_user_id_index" ON "staff_log" USING btree ("subject_user_id");--> statement-breakpoint
+CREATE INDEX "blocks_institution_id_index" ON "blocks" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_created_at_id_index" ON "tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_state_created_at_id_index" ON "tickets" USING btree ("state","created_at","id");
