@@ -1,4 +1,5 @@
 import { applicationStates } from '@art-jobs/contract/vocabulary';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
@@ -28,5 +29,10 @@ export const applications = pgTable(
   (table) => [
     uniqueIndex('applications_once').on(table.seekerId, table.jobId),
     index().on(table.seekerId, table.institutionId),
+    index('applications_of_seeker').on(table.seekerId, table.createdAt, table.id),
+    index('applications_of_job').on(table.jobId, table.createdAt, table.id),
+    index('applications_unopened')
+      .on(table.institutionId)
+      .where(sql`state = 'sent'`),
   ],
 );
