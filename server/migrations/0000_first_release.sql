@@ -141,6 +141,7 @@ CREATE TABLE "jobs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
 	"posted_by" uuid NOT NULL,
+	"client_id" uuid,
 	"title" text NOT NULL,
 	"discipline" text NOT NULL,
 	"type" text NOT NULL,
@@ -150,11 +151,43 @@ CREATE TABLE "jobs" (
 	"description" text NOT NULL,
 	"requirements" text NOT NULL,
 	"headcount" integer NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"pay_note" text DEFAULT '' NOT NULL,
 	"state" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"published_at" timestamp (3) with time zone,
-	"deleted_at" timestamp (3) with time zone
+	"deleted_at" timestamp (3) with time zone,
+	"taken_down_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"job_id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"salary_min" integer NOT NULL,
+	"salary_max" integer NOT NULL,
+	"discipline" text NOT NULL,
+	"type" text NOT NULL,
+	"city" text NOT NULL,
+	"search_text" text NOT NULL,
+	"search_keys" integer[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pay_tallies" (
+	"discipline" text NOT NULL,
+	"type" text NOT NULL,
+	"area" text NOT NULL,
+	"pay" integer NOT NULL,
+	"institutions" integer NOT NULL,
+	CONSTRAINT "pay_tallies_discipline_type_area_pay_pk" PRIMARY KEY("discipline","type","area","pay")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_jobs" (
+	"seeker_id" uuid NOT NULL,
+	"job_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_jobs_seeker_id_job_id_pk" PRIMARY KEY("seeker_id","job_id")
 );
 --> statement-breakpoint
 CREATE TABLE "learning_items" (
@@ -274,6 +307,9 @@ ALTER TABLE "shown_submissions" ADD CONSTRAINT "shown_submissions_admin_id_users
 ALTER TABLE "shown_submissions" ADD CONSTRAINT "shown_submissions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "jobs" ADD CONSTRAINT "jobs_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_jobs" ADD CONSTRAINT "saved_jobs_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_jobs" ADD CONSTRAINT "saved_jobs_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "learning_reads" ADD CONSTRAINT "learning_reads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "learning_reads" ADD CONSTRAINT "learning_reads_item_id_learning_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."learning_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,6 +325,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE UNIQUE INDEX "applications_once" ON "applications" USING btree ("seeker_id","job_id");--> statement-breakpoint
 CREATE INDEX "applications_seeker_id_institution_id_index" ON "applications" USING btree ("seeker_id","institution_id");--> statement-breakpoint
+CREATE INDEX "applications_of_seeker" ON "applications" USING btree ("seeker_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_of_job" ON "applications" USING btree ("job_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "applications_unopened" ON "applications" USING btree ("institution_id") WHERE state = 'sent';--> statement-breakpoint
 CREATE INDEX "conversations_seeker_id_institution_id_index" ON "conversations" USING btree ("seeker_id","institution_id");--> statement-breakpoint
 CREATE INDEX "consultant_requests_institution_id_created_at_id_index" ON "consultant_requests" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "consultant_requests_state_created_at_id_index" ON "consultant_requests" USING btree ("state","created_at","id");--> statement-breakpoint
@@ -303,6 +342,16 @@ CREATE INDEX "institutions_licence_path_index" ON "institutions" USING btree ("l
 CREATE INDEX "members_institution_id_joined_at_user_id_index" ON "members" USING btree ("institution_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "submissions_state_submitted_at_institution_id_index" ON "submissions" USING btree ("state","submitted_at","institution_id");--> statement-breakpoint
 CREATE INDEX "submissions_licence_path_index" ON "submissions" USING btree ("licence_path");--> statement-breakpoint
+CREATE INDEX "jobs_of_institution" ON "jobs" USING btree ("institution_id","state","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "jobs_once" ON "jobs" USING btree ("institution_id","client_id") WHERE client_id is not null;--> statement-breakpoint
+CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","job_id","salary_max","salary_min","discipline","type","city");--> statement-breakpoint
+CREATE INDEX "listings_newest_in_discipline" ON "listings" USING btree ("discipline","published_at","job_id","salary_max","salary_min","type","city");--> statement-breakpoint
+CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","discipline","published_at","job_id","salary_max","salary_min","type");--> statement-breakpoint
+CREATE INDEX "listings_pay_in_discipline" ON "listings" USING btree ("discipline","type","salary_max","salary_min","published_at","job_id","city");--> statement-breakpoint
+CREATE INDEX "listings_pay_in_city" ON "listings" USING btree ("city","discipline","type","salary_max","salary_min","published_at","job_id");--> statement-breakpoint
+CREATE INDEX "listings_of_institution" ON "listings" USING btree ("institution_id","published_at","job_id");--> statement-breakpoint
+CREATE INDEX "listings_search" ON "listings" USING gin ("search_keys") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "saved_jobs_newest" ON "saved_jobs" USING btree ("seeker_id","created_at","job_id");--> statement-breakpoint
 CREATE INDEX "learning_items_cover_path_index" ON "learning_items" USING btree ("cover_path");--> statement-breakpoint
 CREATE INDEX "learning_items_video_path_index" ON "learning_items" USING btree ("video_path");--> statement-breakpoint
 CREATE INDEX "learning_reads_item_id_index" ON "learning_reads" USING btree ("item_id");--> statement-breakpoint
