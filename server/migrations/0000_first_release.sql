@@ -51,14 +51,88 @@ CREATE TABLE "applications" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contact_details" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"value" text NOT NULL,
+	CONSTRAINT "contact_details_message_id_user_id_pk" PRIMARY KEY("message_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seeker_id" uuid NOT NULL,
 	"employer_id" uuid NOT NULL,
 	"institution_id" uuid NOT NULL,
 	"job_id" uuid,
+	"started_by" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
 	"resume_sent_at" timestamp (3) with time zone,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"employer_first_wrote_at" timestamp (3) with time zone,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"seeker_sent" integer DEFAULT 0 NOT NULL,
+	"employer_sent" integer DEFAULT 0 NOT NULL,
+	"seeker_read_seq" integer DEFAULT 0 NOT NULL,
+	"employer_read_seq" integer DEFAULT 0 NOT NULL,
+	"unread_seeker" integer DEFAULT 0 NOT NULL,
+	"unread_employer" integer DEFAULT 0 NOT NULL,
+	"seeker_pinned" boolean DEFAULT false NOT NULL,
+	"employer_pinned" boolean DEFAULT false NOT NULL,
+	"seeker_muted" boolean DEFAULT false NOT NULL,
+	"employer_muted" boolean DEFAULT false NOT NULL,
+	"seeker_closed" boolean DEFAULT false NOT NULL,
+	"employer_closed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "conversations_once" UNIQUE NULLS NOT DISTINCT("seeker_id","institution_id","employer_id","job_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "interviews" (
+	"message_id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"employer_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"seq" integer NOT NULL,
+	"seeker_sent" integer NOT NULL,
+	"employer_sent" integer NOT NULL,
+	"type" text NOT NULL,
+	"body" text NOT NULL,
+	"meta" jsonb NOT NULL,
+	CONSTRAINT "messages_conversation_id_seq_pk" PRIMARY KEY("conversation_id","seq"),
+	CONSTRAINT "messages_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "reply_figures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"percent" integer NOT NULL,
+	"minutes" integer
+);
+--> statement-breakpoint
+CREATE TABLE "saved_replies" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"seeker" text[],
+	"employer" text[]
+);
+--> statement-breakpoint
+CREATE TABLE "unread_totals" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"total" integer NOT NULL,
+	"version" bigint NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "consultant_requests" (
@@ -208,16 +282,22 @@ CREATE TABLE "learning_reads" (
 	CONSTRAINT "learning_reads_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
 );
 --> statement-breakpoint
+CREATE TABLE "loose_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"remove_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"path" text PRIMARY KEY NOT NULL,
 	"thumb_path" text NOT NULL,
-	"owner_id" uuid NOT NULL,
+	"owner_id" uuid,
 	"kind" text NOT NULL,
 	"bytes" integer NOT NULL,
 	"thumb_bytes" integer NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"check_at" timestamp (3) with time zone DEFAULT '2000-01-01T00:00:00.000Z' NOT NULL,
 	CONSTRAINT "media_thumbPath_unique" UNIQUE("thumb_path")
 );
 --> statement-breakpoint
@@ -291,8 +371,13 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_details" ADD CONSTRAINT "contact_details_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interviews" ADD CONSTRAINT "interviews_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reply_figures" ADD CONSTRAINT "reply_figures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_replies" ADD CONSTRAINT "saved_replies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consultant_requests" ADD CONSTRAINT "consultant_requests_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -328,7 +413,15 @@ CREATE INDEX "applications_seeker_id_institution_id_index" ON "applications" USI
 CREATE INDEX "applications_of_seeker" ON "applications" USING btree ("seeker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_of_job" ON "applications" USING btree ("job_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_unopened" ON "applications" USING btree ("institution_id") WHERE state = 'sent';--> statement-breakpoint
-CREATE INDEX "conversations_seeker_id_institution_id_index" ON "conversations" USING btree ("seeker_id","institution_id");--> statement-breakpoint
+CREATE INDEX "contact_details_user_id_index" ON "contact_details" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversations_seeker_inbox" ON "conversations" USING btree ("seeker_id","seeker_pinned","last_message_at");--> statement-breakpoint
+CREATE INDEX "conversations_employer_inbox" ON "conversations" USING btree ("employer_id","employer_pinned","last_message_at");--> statement-breakpoint
+CREATE INDEX "devices_token_index" ON "devices" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "interviews_conversation_id_at_index" ON "interviews" USING btree ("conversation_id","at");--> statement-breakpoint
+CREATE INDEX "interviews_seeker_id_at_index" ON "interviews" USING btree ("seeker_id","at");--> statement-breakpoint
+CREATE INDEX "interviews_employer_id_at_index" ON "interviews" USING btree ("employer_id","at");--> statement-breakpoint
+CREATE INDEX "messages_cards" ON "messages" USING btree ("conversation_id","type","seq") WHERE type <> 'text';--> statement-breakpoint
+CREATE INDEX "messages_images" ON "messages" USING btree ((meta ->> 'mediaPath')) WHERE type = 'image';--> statement-breakpoint
 CREATE INDEX "consultant_requests_institution_id_created_at_id_index" ON "consultant_requests" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "consultant_requests_state_created_at_id_index" ON "consultant_requests" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "consultant_requests_consultant_id_state_created_at_index" ON "consultant_requests" USING btree ("consultant_id","state","created_at");--> statement-breakpoint
@@ -356,6 +449,7 @@ CREATE INDEX "learning_items_cover_path_index" ON "learning_items" USING btree (
 CREATE INDEX "learning_items_video_path_index" ON "learning_items" USING btree ("video_path");--> statement-breakpoint
 CREATE INDEX "learning_reads_item_id_index" ON "learning_reads" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "media_check_at_index" ON "media" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "reports_subject_user_id_index" ON "reports" USING btree ("subject_user_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_state_created_at_id_index" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
