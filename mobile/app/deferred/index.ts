@@ -1,0 +1,7 @@
+// Everything that the first screen does not need, each screen under its route's name. It is one
+// chunk on the web, because Expo loads whatever two lazy chunks share before the first screen.
+export * from './accounts';
+export * from './chat';
+export * from './jobs';
+export * from './seekers';
+export * from './staff';

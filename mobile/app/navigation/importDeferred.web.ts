@@ -1,0 +1,3 @@
+export function importDeferred(): Promise<typeof import('../deferred')> {
+  return import('../deferred');
+}

@@ -1,0 +1,13 @@
+import type { RouteTable } from './routeTable';
+
+export type ChatParams = {
+  Conversation: { conversationId: string };
+  Interviews: undefined;
+  QuickReplies: undefined;
+};
+
+export const chatRoutes: RouteTable<ChatParams> = {
+  Conversation: { path: 'chat/:conversationId' },
+  Interviews: { path: 'interviews' },
+  QuickReplies: { path: 'quick-replies' },
+};

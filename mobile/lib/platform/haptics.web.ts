@@ -1,0 +1,2 @@
+/** A web page that buzzes would surprise people. */
+export function haptic(): void {}

@@ -1,0 +1,12 @@
+export function watchNetwork(
+  _healthUrl: string,
+  listener: (connected: boolean) => void,
+): () => void {
+  const report = (): void => listener(navigator.onLine);
+  window.addEventListener('online', report);
+  window.addEventListener('offline', report);
+  return () => {
+    window.removeEventListener('online', report);
+    window.removeEventListener('offline', report);
+  };
+}

@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const chat = subject({ en: {}, zh: {}, zhErrors: {} });

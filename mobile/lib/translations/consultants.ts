@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const consultants = subject({ en: {}, zh: {}, zhErrors: {} });

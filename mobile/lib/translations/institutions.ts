@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const institutions = subject({ en: {}, zh: {}, zhErrors: {} });

@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const learning = subject({ en: {}, zh: {}, zhErrors: {} });

@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const moderation = subject({ en: {}, zh: {}, zhErrors: {} });

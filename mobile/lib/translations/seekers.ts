@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const seekers = subject({ en: {}, zh: {}, zhErrors: {} });

@@ -1,0 +1,3 @@
+import { subject } from './subject';
+
+export const support = subject({ en: {}, zh: {}, zhErrors: {} });

@@ -1,0 +1,20 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const { withIconSubset } = require('./tools/iconSubset');
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, so that start-up pays only for the first screen.
+const expoTransformOptions = config.transformer.getTransformOptions;
+config.transformer.getTransformOptions = async (...args) => {
+  const options = await expoTransformOptions(...args);
+  return { ...options, transform: { ...options.transform, inlineRequires: true } };
+};
+
+module.exports = withIconSubset(config).then((subsetConfig) =>
+  withNativeWind(subsetConfig, {
+    input: './global.css',
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  }),
+);
