@@ -51,6 +51,14 @@ CREATE TABLE "applications" (
 	"updated_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_candidates" (
+	"institution_id" uuid NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "daily_candidates_institution_id_day_seeker_id_pk" PRIMARY KEY("institution_id","day","seeker_id")
+);
+--> statement-breakpoint
 CREATE TABLE "contact_details" (
 	"message_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -332,6 +340,26 @@ CREATE TABLE "blocks" (
 	CONSTRAINT "blocks_seeker_id_institution_id_pk" PRIMARY KEY("seeker_id","institution_id")
 );
 --> statement-breakpoint
+CREATE TABLE "experiences" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"org" text NOT NULL,
+	"title" text NOT NULL,
+	"start" date NOT NULL,
+	"end" date
+);
+--> statement-breakpoint
+CREATE TABLE "named_blocks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key" text NOT NULL,
+	"institution_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "named_blocks_seekerId_key_unique" UNIQUE("seeker_id","key")
+);
+--> statement-breakpoint
 CREATE TABLE "seekers" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"discipline" text NOT NULL,
@@ -343,7 +371,19 @@ CREATE TABLE "seekers" (
 	"bio" text DEFAULT '' NOT NULL,
 	"visible" boolean NOT NULL,
 	"hidden_at" timestamp (3) with time zone,
-	"updated_at" timestamp (3) with time zone NOT NULL
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"share_token" text,
+	"search_text" text DEFAULT '' NOT NULL,
+	CONSTRAINT "seekers_shareToken_unique" UNIQUE("share_token")
+);
+--> statement-breakpoint
+CREATE TABLE "works" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seeker_id" uuid NOT NULL,
+	"media_path" text NOT NULL,
+	"caption" text NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "works_mediaPath_unique" UNIQUE("media_path")
 );
 --> statement-breakpoint
 CREATE TABLE "tickets" (
@@ -371,6 +411,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_candidates" ADD CONSTRAINT "daily_candidates_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_candidates" ADD CONSTRAINT "daily_candidates_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contact_details" ADD CONSTRAINT "contact_details_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -404,7 +446,12 @@ ALTER TABLE "staff_log" ADD CONSTRAINT "staff_log_actor_id_users_id_fk" FOREIGN 
 ALTER TABLE "staff_log" ADD CONSTRAINT "staff_log_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "experiences" ADD CONSTRAINT "experiences_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "named_blocks" ADD CONSTRAINT "named_blocks_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "named_blocks" ADD CONSTRAINT "named_blocks_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seekers" ADD CONSTRAINT "seekers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "works" ADD CONSTRAINT "works_seeker_id_users_id_fk" FOREIGN KEY ("seeker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "works" ADD CONSTRAINT "works_media_path_media_path_fk" FOREIGN KEY ("media_path") REFERENCES "public"."media"("path") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
@@ -413,6 +460,8 @@ CREATE INDEX "applications_seeker_id_institution_id_index" ON "applications" USI
 CREATE INDEX "applications_of_seeker" ON "applications" USING btree ("seeker_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_of_job" ON "applications" USING btree ("job_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_unopened" ON "applications" USING btree ("institution_id") WHERE state = 'sent';--> statement-breakpoint
+CREATE INDEX "daily_candidates_seeker_id_index" ON "daily_candidates" USING btree ("seeker_id");--> statement-breakpoint
+CREATE INDEX "daily_candidates_day_index" ON "daily_candidates" USING btree ("day");--> statement-breakpoint
 CREATE INDEX "contact_details_user_id_index" ON "contact_details" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "conversations_seeker_inbox" ON "conversations" USING btree ("seeker_id","seeker_pinned","last_message_at");--> statement-breakpoint
 CREATE INDEX "conversations_employer_inbox" ON "conversations" USING btree ("employer_id","employer_pinned","last_message_at");--> statement-breakpoint
@@ -458,5 +507,12 @@ CREATE INDEX "staff_log_created_at_id_index" ON "staff_log" USING btree ("create
 CREATE INDEX "staff_log_actor_id_index" ON "staff_log" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "staff_log_subject_user_id_index" ON "staff_log" USING btree ("subject_user_id");--> statement-breakpoint
 CREATE INDEX "blocks_institution_id_index" ON "blocks" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "experiences_seeker_id_index" ON "experiences" USING btree ("seeker_id");--> statement-breakpoint
+CREATE INDEX "named_blocks_key_index" ON "named_blocks" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "seekers_listed" ON "seekers" USING btree ("updated_at","user_id") WHERE visible and status <> 'notLooking';--> statement-breakpoint
+CREATE INDEX "seekers_listed_by_city" ON "seekers" USING btree ("city","updated_at","user_id") WHERE visible and status <> 'notLooking';--> statement-breakpoint
+CREATE INDEX "seekers_listed_by_discipline" ON "seekers" USING btree ("discipline","updated_at","user_id","salary_min","salary_max") WHERE visible and status <> 'notLooking';--> statement-breakpoint
+CREATE INDEX "seekers_listed_by_both" ON "seekers" USING btree ("discipline","city","updated_at","user_id","salary_min","salary_max") WHERE visible and status <> 'notLooking';--> statement-breakpoint
+CREATE INDEX "works_seeker_id_index" ON "works" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "tickets_user_id_created_at_id_index" ON "tickets" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tickets_state_created_at_id_index" ON "tickets" USING btree ("state","created_at","id");
