@@ -1,0 +1,38 @@
+import { foldText } from '@art-jobs/contract/typed';
+import { eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../../platform/database/database';
+import type { Platform } from '../../platform/platform';
+import { seekers } from './tables';
+
+/** Renews the text that search reads. Does nothing for a user without a seeker profile. */
+export async function reindexSeeker(db: Queryable, userId: string): Promise<void> {
+  const { rows } = await db.execute<{ text: string }>(sql`
+    select concat_ws(E'\n', users.display_name, seekers.bio,
+      (select string_agg(org || ' ' || title, E'\n') from experiences where seeker_id = users.id),
+      (select string_agg(caption, E'\n') from works where seeker_id = users.id)) as text
+    from seekers join users on users.id = seekers.user_id where users.id = ${userId}`);
+  for (const { text } of rows) {
+    await db
+      .update(seekers)
+      .set({ searchText: foldText(text) })
+      .where(eq(seekers.userId, userId));
+  }
+}
+
+/**
+ * Every edit to a profile or its portfolio runs in here. It counts as an update for the 30-day
+ * rule, and her edits take turns, so limits and order hold.
+ */
+export function editSeeker<Result>(
+  { db, clock }: Platform,
+  userId: string,
+  edit: (tx: Queryable) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    const updatedAt = clock.now().toISOString();
+    await tx.update(seekers).set({ updatedAt }).where(eq(seekers.userId, userId));
+    const result = await edit(tx);
+    await reindexSeeker(tx, userId);
+    return result;
+  });
+}
