@@ -16,7 +16,7 @@ const neverImport = (files, group) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'mobile/ios/', 'mobile/android/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'mobile/generated/', 'mobile/ios/', 'mobile/android/']),
   {
     files: ['mobile/**/*.{js,mjs,cjs,ts,tsx}'],
     extends: [expo],

@@ -12,7 +12,7 @@ import { join } from 'node:path';
 import { dist, readJson, root, withLock, withProgress } from './shell.mjs';
 
 const NOT_A_SOURCE =
-  /^(\..*|node_modules|dist|ios|android|testing|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
+  /^(\..*|node_modules|dist|generated|ios|android|testing|.*\.test\.tsx?|.*\.tsbuildinfo)$/;
 
 export function listSources(path) {
   if (!statSync(join(root, path)).isDirectory()) return [path];
