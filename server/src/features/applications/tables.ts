@@ -36,3 +36,5 @@ export const applications = pgTable(
       .where(sql`state = 'sent'`),
   ],
 );
+
+export type ApplicationRow = typeof applications.$inferSelect;

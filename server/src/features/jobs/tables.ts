@@ -44,6 +44,8 @@ export const jobs = pgTable(
   ],
 );
 
+export type JobRow = typeof jobs.$inferSelect;
+
 /**
  * The jobs that seekers can find: open, at an institution in good standing. Derived from `jobs` by
  * `relistJobs`. Each index holds all that ranking reads, so that it never visits the table.
@@ -80,7 +82,8 @@ export const listings = pgTable(
     return [
       index('listings_newest').on(...newest, ...pay, discipline, type, city),
       index('listings_newest_in_discipline').on(discipline, ...newest, ...pay, type, city),
-      index('listings_newest_in_city').on(city, discipline, ...newest, ...pay, type),
+      index('listings_newest_in_city').on(city, ...newest, ...pay, discipline, type),
+      index('listings_newest_in_both').on(city, discipline, ...newest, ...pay, type),
       index('listings_pay_in_discipline').on(discipline, type, ...pay, ...newest, city),
       index('listings_pay_in_city').on(city, discipline, type, ...pay, ...newest),
       index('listings_of_institution').on(institutionId, ...newest),
