@@ -488,7 +488,8 @@ CREATE INDEX "jobs_of_institution" ON "jobs" USING btree ("institution_id","stat
 CREATE UNIQUE INDEX "jobs_once" ON "jobs" USING btree ("institution_id","client_id") WHERE client_id is not null;--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","job_id","salary_max","salary_min","discipline","type","city");--> statement-breakpoint
 CREATE INDEX "listings_newest_in_discipline" ON "listings" USING btree ("discipline","published_at","job_id","salary_max","salary_min","type","city");--> statement-breakpoint
-CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","discipline","published_at","job_id","salary_max","salary_min","type");--> statement-breakpoint
+CREATE INDEX "listings_newest_in_city" ON "listings" USING btree ("city","published_at","job_id","salary_max","salary_min","discipline","type");--> statement-breakpoint
+CREATE INDEX "listings_newest_in_both" ON "listings" USING btree ("city","discipline","published_at","job_id","salary_max","salary_min","type");--> statement-breakpoint
 CREATE INDEX "listings_pay_in_discipline" ON "listings" USING btree ("discipline","type","salary_max","salary_min","published_at","job_id","city");--> statement-breakpoint
 CREATE INDEX "listings_pay_in_city" ON "listings" USING btree ("city","discipline","type","salary_max","salary_min","published_at","job_id");--> statement-breakpoint
 CREATE INDEX "listings_of_institution" ON "listings" USING btree ("institution_id","published_at","job_id");--> statement-breakpoint
