@@ -318,7 +318,7 @@ CREATE TABLE "reports" (
 	"institution_id" uuid,
 	"category" text DEFAULT 'other' NOT NULL,
 	"reason" text NOT NULL,
-	"evidence" jsonb,
+	"evidence" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"state" text NOT NULL,
 	"action" text,
 	"created_at" timestamp (3) with time zone NOT NULL
