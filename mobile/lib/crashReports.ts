@@ -11,10 +11,6 @@ export function startCrashReports(): void {
   usePreferences.subscribe(follow);
 }
 
-/** Reports an error's kind and stack. Its message stays behind: it can quote a URL or user's text. */
 export function reportCrash(error: Error): void {
-  if (!usePreferences.getState().crashReports) return;
-  const report = new Error(error.name);
-  report.stack = error.stack?.replace(error.message, '');
-  reporter?.record(report);
+  if (usePreferences.getState().crashReports) reporter?.record(error);
 }

@@ -1,12 +1,8 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 
-/** A palette in a speech bubble. */
+const size = { width: 88, height: 88 };
+
 export function Logo(): ReactElement {
-  return (
-    <View className="h-20 w-20 items-center justify-center rounded-[26px] rounded-bl-md bg-primary">
-      <Icon name="color-palette" size={46} color="on-primary" />
-    </View>
-  );
+  return <Image source={require('@/assets/logo.png')} alt="" style={size} />;
 }

@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, Switch, View } from 'react-native';
-import { useColors } from '@/lib/theme/useColors';
+import { Pressable, View } from 'react-native';
 import { ListRow, type ListRowProps } from './ListRow';
+import { Switch, type SwitchProps } from './Switch';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
+type SwitchRowProps = Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> &
+  Omit<SwitchProps, 'label'>;
 
 export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps): ReactElement {
-  const colors = useColors();
-  // react-native-web colours the knob of a switch that is on through a prop of its own.
-  const knob = { thumbColor: colors['on-primary'], activeThumbColor: colors['on-primary'] };
   return (
     <View className="flex-row items-center pr-4">
       {/* The text widens the target for a thumb; the switch alone is the control. */}
@@ -25,14 +19,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
         <ListRow {...row} />
       </Pressable>
       <View>
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.outline, true: colors.primary }}
-          {...knob}
-        />
+        <Switch label={row.title} value={value} onChange={onChange} disabled={disabled} />
       </View>
     </View>
   );

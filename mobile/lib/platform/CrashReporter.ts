@@ -1,4 +1,4 @@
-/** Where crashes go. It is never given a URL, a header, a body or who the user is. */
+/** Where crashes go. It passes on no URL, header or body, nor who the user is. */
 export interface CrashReporter {
   setEnabled(enabled: boolean): void;
   record(error: Error): void;

@@ -1,14 +1,12 @@
 import Constants from 'expo-constants';
 
-/**
- * A release build names its server in EXPO_PUBLIC_SERVER_URL. In development the server runs on
- * the machine that Metro serves the app from.
- */
+/** A release build names its server. In development it runs on the machine that runs Metro. */
 function findServer(): string {
-  const configured = process.env.EXPO_PUBLIC_SERVER_URL;
-  if (configured) return configured.replace(/\/+$/, '');
+  const { serverUrl, developmentPort = 3000 } = Constants.expoConfig?.extra ?? {};
+  if (serverUrl) return serverUrl.replace(/\/+$/, '');
+  if (!__DEV__) throw new Error('This build has no server. Build it with APP_SERVER_URL set.');
   const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
-  return `http://${metroHost}:${process.env.EXPO_PUBLIC_SERVER_PORT ?? 3000}`;
+  return `http://${metroHost}:${developmentPort}`;
 }
 
 export const serverOrigin = findServer();

@@ -29,6 +29,7 @@ export const zhProblems: Record<ProblemCode, string> = {
   notFuture: '请选择将来的时间',
   notPast: '日期不能晚于今天',
   endBeforeStart: '结束时间不能早于开始时间',
+  bodyOrVideo: '请填写正文或添加视频',
   notYourUpload: '请使用你本人上传的文件',
   unknownRecord: '该内容已不存在',
   cursor: '列表已变化，请刷新',
