@@ -1,3 +1,8 @@
 import type { Refusals } from '../route';
 
-export const learningErrors = {} as const satisfies Refusals;
+export const learningErrors = {
+  learning_date_taken: {
+    status: 409,
+    message: '{{date}} already has an item. Choose another date',
+  },
+} as const satisfies Refusals;
