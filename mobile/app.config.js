@@ -4,6 +4,13 @@ const permissionTexts = require('./assets/locales/en.json').ios;
 
 const appId = process.env.APP_ID ?? 'com.example.artjobs';
 
+const firebasePlugins = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase's Swift packages link only into dynamic frameworks.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Art Jobs',
@@ -48,7 +55,7 @@ module.exports = {
       },
     ],
     'expo-localization',
-    ...(usesFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...(usesFirebase ? firebasePlugins : []),
   ],
   extra: {
     crashlytics: usesFirebase,

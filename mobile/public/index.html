@@ -8,6 +8,27 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <script>
+      // Asks for a seeker's first jobs while the app downloads. See lib/api/headStart.web.ts.
+      try {
+        const stored = (name) => JSON.parse(localStorage.getItem(`artjobs:${name}`));
+        const { accessToken, profile } = stored('session');
+        if (profile.role === 'seeker' && profile.seeker && /^\/(jobs)?$/.test(location.pathname)) {
+          const filters = stored(`account:${profile.id}:draft:jobFilters`);
+          const url = `${location.origin}/api/jobs?${new URLSearchParams({ tab: 'recommended', ...filters })}`;
+          const authorization = `Bearer ${accessToken}`;
+          const reply = fetch(url, {
+            headers: { authorization },
+            signal: AbortSignal.timeout(15000),
+          })
+            .then(async (response) => ({ status: response.status, data: await response.json() }))
+            .catch((error) => error.name);
+          window.headStart = { url, authorization, reply };
+        }
+      } catch {
+        // Nobody is signed in.
+      }
+    </script>
     <style>
       html,
       body,

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import { apiBase } from './address';
 import { ApiError, unanswered } from './ApiError';
+import { takeHeadStart, type Reply } from './headStart';
 
 export const http = create({
   baseURL: apiBase,
@@ -11,9 +12,14 @@ export const http = create({
   transitional: { clarifyTimeoutError: true },
 });
 
+async function exchange(request: AxiosRequestConfig): Promise<Reply> {
+  const early = await takeHeadStart(http.getUri(request), request.headers?.Authorization);
+  return early ?? http.request(request);
+}
+
 /** One request. Every failure is an `ApiError`, and every outcome updates the offline banner. */
 export async function send<Result>(request: AxiosRequestConfig): Promise<Result> {
-  const { status, data } = await http.request(request).catch((error: unknown) => {
+  const { status, data } = await exchange(request).catch((error: unknown) => {
     if (isCancel(error)) throw unanswered('cancelled');
     if (!isAxiosError(error)) throw error;
     if (error.code === 'ETIMEDOUT') throw unanswered('timeout');
@@ -21,7 +27,7 @@ export async function send<Result>(request: AxiosRequestConfig): Promise<Result>
     throw unanswered('offline');
   });
   onlineManager.setOnline(true);
-  if (status < 400) return status === 204 ? (undefined as Result) : data;
+  if (status < 400) return status === 204 ? (undefined as Result) : (data as Result);
 
   // A proxy in front of a stopped server answers with a page of its own.
   const fallback = { code: 'unavailable', message: commonErrors.unavailable.message } as const;
