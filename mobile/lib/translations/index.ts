@@ -9,7 +9,10 @@ import { institutions } from './institutions';
 import { jobs } from './jobs';
 import { learning } from './learning';
 import { moderation } from './moderation';
-import { seekers } from './seekers';
+import { media } from './media';
+import { portfolio } from './portfolio';
+import { deletion, privacy } from './privacy';
+import { candidates, seekers } from './seekers';
 import { support } from './support';
 import * as vocabulary from './vocabulary';
 
@@ -26,6 +29,11 @@ const subjects = {
   jobs,
   learning,
   moderation,
+  candidates,
+  deletion,
+  media,
+  portfolio,
+  privacy,
   seekers,
   support,
   time,

@@ -1,0 +1,122 @@
+import type { MediaKind } from '@art-jobs/contract/vocabulary';
+import { useRef, useState, type ReactElement } from 'react';
+import { Modal, ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/i18n';
+import { Picture } from './Picture';
+import { VideoPlayer } from './VideoPlayer';
+
+export interface ViewerItem {
+  mediaUrl: string;
+  kind?: MediaKind;
+  /** Shown while the full image loads. */
+  thumbUrl?: string;
+  caption?: string;
+}
+
+interface MediaViewerProps {
+  items: ViewerItem[];
+  startAt?: number;
+  onClose: () => void;
+}
+
+const SWIPE_DISTANCE = 60;
+const fillHeight = { flex: 1 };
+
+function FullImage({ item, onSwipe }: { item: ViewerItem; onSwipe: (step: number) => void }) {
+  const { t } = useTranslation();
+  const [failed, setFailed] = useState(false);
+  const start = useRef<number>(undefined);
+  const isZoomed = useRef(false);
+  const xOf = ({ nativeEvent }: GestureResponderEvent): number =>
+    nativeEvent.changedTouches[0]?.pageX ?? 0;
+
+  function endTouch(event: GestureResponderEvent): void {
+    const distance = start.current === undefined ? 0 : start.current - xOf(event);
+    if (!isZoomed.current && Math.abs(distance) > SWIPE_DISTANCE) onSwipe(Math.sign(distance));
+  }
+
+  if (failed) {
+    return (
+      <Text role="alert" tone="on-primary" className="m-auto px-8 text-center">
+        {t('media.unavailable')}
+      </Text>
+    );
+  }
+  return (
+    <ScrollView
+      maximumZoomScale={4}
+      contentContainerStyle={fillHeight}
+      onScroll={({ nativeEvent }) => (isZoomed.current = nativeEvent.zoomScale > 1)}
+      onTouchStart={(event) =>
+        (start.current = event.nativeEvent.touches.length === 1 ? xOf(event) : undefined)
+      }
+      onTouchEnd={endTouch}
+    >
+      {item.thumbUrl ? <Picture url={item.thumbUrl} contentFit="contain" /> : null}
+      <Picture
+        url={item.mediaUrl}
+        alt={item.caption || t('media.image')}
+        contentFit="contain"
+        onError={() => setFailed(true)}
+      />
+    </ScrollView>
+  );
+}
+
+/** Images and videos on the whole screen. It is open while it is mounted. */
+export function MediaViewer({ items, startAt = 0, onClose }: MediaViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [index, setIndex] = useState(startAt);
+  const item = items[index];
+  const move = (step: number): void => setIndex(items[index + step] ? index + step : index);
+  const stepButton = (step: 1 | -1): ReactElement => (
+    <IconButton
+      icon={step < 0 ? 'chevron-back' : 'chevron-forward'}
+      label={t(step < 0 ? 'media.previous' : 'media.next')}
+      color="on-primary"
+      disabled={!items[index + step]}
+      onPress={() => move(step)}
+    />
+  );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={t('media.viewer')}
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
+        <View className="flex-row justify-end p-2">
+          <IconButton icon="close" color="on-primary" label={t('common.close')} onPress={onClose} />
+        </View>
+        <View key={item?.mediaUrl} className="flex-1">
+          {item?.kind === 'video' ? (
+            <VideoPlayer url={item.mediaUrl} label={item.caption || t('media.video')} autoPlay />
+          ) : (
+            item && <FullImage item={item} onSwipe={move} />
+          )}
+        </View>
+        <View className="min-h-14 items-center gap-1 p-2">
+          {item?.caption ? (
+            <Text variant="prose" tone="on-primary" className="px-2 text-center">
+              {item.caption}
+            </Text>
+          ) : null}
+          {items.length > 1 && (
+            <View className="flex-row items-center gap-4">
+              {stepButton(-1)}
+              <Text tone="on-primary" aria-live="polite">{`${index + 1} / ${items.length}`}</Text>
+              {stepButton(1)}
+            </View>
+          )}
+        </View>
+      </View>
+    </Modal>
+  );
+}
