@@ -466,6 +466,7 @@ CREATE INDEX "contact_details_user_id_index" ON "contact_details" USING btree ("
 CREATE INDEX "conversations_seeker_inbox" ON "conversations" USING btree ("seeker_id","seeker_pinned","last_message_at");--> statement-breakpoint
 CREATE INDEX "conversations_employer_inbox" ON "conversations" USING btree ("employer_id","employer_pinned","last_message_at");--> statement-breakpoint
 CREATE INDEX "devices_token_index" ON "devices" USING btree ("token");--> statement-breakpoint
+CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "interviews_conversation_id_at_index" ON "interviews" USING btree ("conversation_id","at");--> statement-breakpoint
 CREATE INDEX "interviews_seeker_id_at_index" ON "interviews" USING btree ("seeker_id","at");--> statement-breakpoint
 CREATE INDEX "interviews_employer_id_at_index" ON "interviews" USING btree ("employer_id","at");--> statement-breakpoint
