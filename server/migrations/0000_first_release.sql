@@ -161,6 +161,10 @@ CREATE TABLE "shortlist_entries" (
 	CONSTRAINT "shortlist_entries_request_id_seeker_id_pk" PRIMARY KEY("request_id","seeker_id")
 );
 --> statement-breakpoint
+CREATE TABLE "pending_purges" (
+	"user_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "colleague_invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -374,6 +378,7 @@ CREATE TABLE "seekers" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"share_token" text,
 	"search_text" text DEFAULT '' NOT NULL,
+	"search_keys" integer[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "seekers_shareToken_unique" UNIQUE("share_token")
 );
 --> statement-breakpoint
@@ -511,6 +516,7 @@ CREATE INDEX "staff_log_subject_user_id_index" ON "staff_log" USING btree ("subj
 CREATE INDEX "blocks_institution_id_index" ON "blocks" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "experiences_seeker_id_index" ON "experiences" USING btree ("seeker_id");--> statement-breakpoint
 CREATE INDEX "named_blocks_key_index" ON "named_blocks" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "seekers_search" ON "seekers" USING gin ("search_keys") WITH (fastupdate=off) WHERE visible and status <> 'notLooking';--> statement-breakpoint
 CREATE INDEX "seekers_listed" ON "seekers" USING btree ("updated_at","user_id") WHERE visible and status <> 'notLooking';--> statement-breakpoint
 CREATE INDEX "seekers_listed_by_city" ON "seekers" USING btree ("city","updated_at","user_id") WHERE visible and status <> 'notLooking';--> statement-breakpoint
 CREATE INDEX "seekers_listed_by_discipline" ON "seekers" USING btree ("discipline","updated_at","user_id","salary_min","salary_max") WHERE visible and status <> 'notLooking';--> statement-breakpoint
