@@ -7,6 +7,7 @@ import type { Queryable } from '../../platform/database/database';
 import type { Context } from '../../platform/feature';
 import { ApiError, invalid } from '../../platform/http/ApiError';
 import { pastCursor, toPage } from '../../platform/http/cursor';
+import { announceBlock } from '../chat/standing';
 import { institutions } from '../institutions/tables';
 import { blockKey, withSameCodes } from './blockBinding';
 import { blocks, namedBlocks } from './tables';
@@ -74,17 +75,31 @@ export async function requireBlockable(db: Queryable, ids: string[], field: stri
     throw invalid({ [field]: { code: 'unknownRecord' } });
 }
 
+/** Tells the devices of her chats with these institutions. */
+export async function announceBlocks(
+  context: Context,
+  seekerId: string,
+  institutionIds: string[],
+): Promise<void> {
+  for (const institutionId of institutionIds) await announceBlock(context, seekerId, institutionId);
+}
+
 export async function block(context: Context, seekerId: string, wanted: NewBlocks): Promise<void> {
   const { db, clock } = context;
   if (wanted.institutionIds && !(await allExist(db, wanted.institutionIds)))
     throw new ApiError('not_found');
-  await db.transaction((tx) => addBlocks(tx, seekerId, wanted, clock.now().toISOString()));
+  const now = clock.now().toISOString();
+  await announceBlocks(
+    context,
+    seekerId,
+    await db.transaction((tx) => addBlocks(tx, seekerId, wanted, now)),
+  );
 }
 
 /** `id` is an institution's, or a waiting block's. What the block spread to is lifted with it. */
 export async function unblock(context: Context, seekerId: string, id: string): Promise<void> {
   const related = withSameCodes([id]);
-  await context.db.transaction(async (tx) => {
+  const lifted = await context.db.transaction(async (tx) => {
     const isNamed = or(eq(namedBlocks.id, id), sql`${namedBlocks.institutionId} in ${related}`);
     await tx.delete(namedBlocks).where(and(eq(namedBlocks.seekerId, seekerId), isNamed));
     return tx
@@ -92,6 +107,11 @@ export async function unblock(context: Context, seekerId: string, id: string): P
       .where(and(eq(blocks.seekerId, seekerId), sql`${blocks.institutionId} in ${related}`))
       .returning({ id: blocks.institutionId });
   });
+  await announceBlocks(
+    context,
+    seekerId,
+    lifted.map((row) => row.id),
+  );
 }
 
 export async function listBlocks(

@@ -11,6 +11,7 @@ import { found } from '../../platform/http/ApiError';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Platform } from '../../platform/platform';
 import { users } from '../accounts/tables';
+import { colleaguesTalkingTo } from '../chat/colleagues';
 import { seekerVisibleTo } from '../visibility/visibility';
 import { cardColumns, linksFor, readerFor, withAvatarUrl, type LinkTo } from './cards';
 import { readExperiences } from './experiences';
@@ -54,7 +55,14 @@ export async function readCandidateProfile(
   const reader = await readerFor(platform, viewer, requestId);
   const whose = and(eq(seekers.userId, seekerId), seekerVisibleTo(reader));
   const portfolio = await readPortfolio(platform.db, whose, linksFor(platform, reader));
-  return { ...portfolio, colleagues: [] };
+  const { membership } = viewer;
+  const talking = membership
+    ? await colleaguesTalkingTo(platform.db, { ...viewer, membership }, seekerId)
+    : [];
+  return {
+    ...portfolio,
+    colleagues: talking.map(({ userId, displayName }) => ({ userId, displayName })),
+  };
 }
 
 export async function readSharedPortfolio(

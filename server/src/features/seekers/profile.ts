@@ -12,7 +12,7 @@ import { users } from '../accounts/tables';
 import { removeMedia } from '../media/removal';
 import { media } from '../media/tables';
 import { requireOwnUpload } from '../media/uploads';
-import { addBlocks, requireBlockable } from './blocks';
+import { addBlocks, announceBlocks, requireBlockable } from './blocks';
 import { factColumns } from './cards';
 import { editSeeker } from './editing';
 import { seekers } from './tables';
@@ -34,7 +34,7 @@ export async function saveOnboarding(
   if (role === 'admin' || role === 'consultant') throw new ApiError('staff_role_fixed');
   await requireBlockable(context.db, blockedInstitutionIds, 'blockedInstitutionIds');
   const now = context.clock.now().toISOString();
-  return editSeeker(context, userId, async (tx) => {
+  const { profile, blocked } = await editSeeker(context, userId, async (tx) => {
     const [profile] = await tx
       .insert(seekers)
       .values({ ...fields, userId, updatedAt: now })
@@ -44,14 +44,11 @@ export async function saveOnboarding(
       })
       .returning(profileColumns);
     await updateUser(tx, userId, { displayName });
-    await addBlocks(
-      tx,
-      userId,
-      { institutionIds: blockedInstitutionIds, names: blockedNames },
-      now,
-    );
-    return found(profile);
+    const wanted = { institutionIds: blockedInstitutionIds, names: blockedNames };
+    return { profile, blocked: await addBlocks(tx, userId, wanted, now) };
   });
+  await announceBlocks(context, userId, blocked);
+  return found(profile);
 }
 
 /** With no fields it only marks the profile as current, which is what "Still looking" does. */

@@ -3,6 +3,7 @@ import { block, listBlocks, unblock } from './blocks';
 import { addExperience, removeExperience, replaceExperience } from './experiences';
 import { readCandidateProfile, readOwnPortfolio, readSharedPortfolio } from './portfolios';
 import { changeSeeker, saveOnboarding, setAvatar } from './profile';
+import { searchSeekers } from './search';
 import { renewShareLink, revokeShareLink } from './shareLinks';
 import { addWork, changeCaption, orderWorks, removeWork } from './works';
 
@@ -45,6 +46,7 @@ export function createSeekersFeature(context: Context): Feature {
       'DELETE /me/blocks/:institutionId': ({ viewer, params }) =>
         unblock(context, viewer.userId, params.institutionId),
 
+      'GET /seekers': ({ viewer, query }) => searchSeekers(context, viewer, query),
       'GET /seekers/:userId': ({ viewer, params, query }) =>
         readCandidateProfile(context, viewer, params.userId, query.requestId),
       'GET /shared/:token': ({ viewer, params }) =>

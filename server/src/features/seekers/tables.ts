@@ -41,8 +41,10 @@ export const seekers = pgTable(
     shareToken: text().unique(),
     /** Her name, bio, history and captions, as search compares them. */
     searchText: text().notNull().default(''),
+    searchKeys: integer().array().notNull().default([]),
   },
-  ({ userId, discipline, city, salaryMin, salaryMax, updatedAt }) => [
+  ({ userId, discipline, city, salaryMin, salaryMax, updatedAt, searchKeys }) => [
+    index('seekers_search').using('gin', searchKeys).with({ fastupdate: 'off' }).where(isListed),
     index('seekers_listed').on(updatedAt, userId).where(isListed),
     index('seekers_listed_by_city').on(city, updatedAt, userId).where(isListed),
     // The salary columns let the daily pick skip seekers inside the index.
