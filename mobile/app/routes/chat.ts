@@ -1,9 +1,10 @@
+import type { Side } from '@art-jobs/contract/chat/vocabulary';
 import type { RouteTable } from './routeTable';
 
 export type ChatParams = {
   Conversation: { conversationId: string };
   Interviews: undefined;
-  QuickReplies: undefined;
+  QuickReplies: { side: Side } | undefined;
 };
 
 export const chatRoutes: RouteTable<ChatParams> = {
