@@ -1,6 +1,11 @@
 import type { RouteInput, RouteOutput } from '@art-jobs/contract/api';
 import type { Page } from '@art-jobs/contract/paging';
-import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { callRoute } from './api';
 import {
@@ -50,7 +55,7 @@ export function usePagedQuery<Key extends PagedRoute>(
 ): PagedQuery<ItemOf<Key>, RouteOutput<Key>> {
   const queryKey = [...listsOf(route), input];
   useRefetchOnReturn(queryKey);
-  const query = useInfiniteQuery({
+  const definition = infiniteQueryOptions({
     queryKey,
     queryFn: async ({ pageParam: cursor, signal }) => {
       const paged = { ...input, query: { ...(input as { query?: object }).query, cursor } };
@@ -58,9 +63,12 @@ export function usePagedQuery<Key extends PagedRoute>(
     },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    ...cachingOptions(options),
+  });
+  const query = useInfiniteQuery({
+    ...definition,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchOnWindowFocus: isQuickToReload,
-    ...cachingOptions(options),
   });
   const pages = query.data?.pages;
 
@@ -79,13 +87,10 @@ export function usePagedQuery<Key extends PagedRoute>(
       if (query.isFetching) void query.refetch({ cancelRefetch: false }).then(next);
       else next();
     },
-    refresh() {
-      queryClient.setQueryData<Pages<unknown>>(
-        queryKey,
-        (data) =>
-          data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
-      );
-      return query.refetch();
+    async refresh() {
+      // Only the first page is fetched again, and the loaded ones stay until it has come.
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      await queryClient.prefetchInfiniteQuery({ ...definition, pages: 1, staleTime: 0 });
     },
   };
 }
