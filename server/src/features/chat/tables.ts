@@ -71,7 +71,7 @@ export const conversations = pgTable(
 );
 export type ConversationRow = typeof conversations.$inferSelect;
 
-/** Written by `appendMessages` alone. */
+/** Rows are added by `appendStatement` alone, which keeps the counters true. */
 export const messages = pgTable(
   'messages',
   {
@@ -169,5 +169,5 @@ export const devices = pgTable(
     token: text().notNull(),
     platform: text({ enum: devicePlatforms }).notNull(),
   },
-  (table) => [index().on(table.token)],
+  (table) => [index().on(table.token), index().on(table.userId)],
 );
