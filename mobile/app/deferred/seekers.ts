@@ -1,1 +1,9 @@
-export {};
+export { CandidatesScreen as Candidates } from '../employer/CandidatesScreen';
+export { SeekerSearchScreen as SeekerSearch } from '../employer/SeekerSearchScreen';
+export { ExpectationsScreen as Expectations } from '../seeker/ExpectationsScreen';
+export { OnboardingScreen as Onboarding } from '../seeker/OnboardingScreen';
+export { PortfolioScreen as Portfolio } from '../seeker/PortfolioScreen';
+export { PrivacyScreen as Privacy } from '../seeker/PrivacyScreen';
+export { CandidateProfileScreen as CandidateProfile } from '../shared/CandidateProfileScreen';
+export { DeleteAccountScreen as DeleteAccount } from '../shared/DeleteAccountScreen';
+export { SharedPortfolioScreen as SharedPortfolio } from '../shared/SharedPortfolioScreen';
