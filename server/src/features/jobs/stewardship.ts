@@ -5,6 +5,8 @@ import { lockInstitution } from '../institutions/standing';
 import { relistJobs } from './listings';
 import { jobs } from './tables';
 
+const NOBODY = '00000000-0000-0000-0000-000000000000';
+
 /** "Chat now" follows `postedBy`, so a leaving member's jobs need another. */
 export async function handOverJobs(
   tx: Queryable,
@@ -44,4 +46,12 @@ export async function takeDownJob(tx: Queryable, now: Date, jobId: string): Prom
     })
     .where(and(eq(jobs.id, jobId), isNull(jobs.takenDownAt)));
   await relistJobs(tx, institutionId, jobId);
+}
+
+/**
+ * For the purge. A leaver's jobs pass to a colleague, so only an institution that nobody is left in
+ * still names her.
+ */
+export async function forgetPoster(tx: Queryable, userId: string): Promise<void> {
+  await tx.update(jobs).set({ postedBy: NOBODY }).where(eq(jobs.postedBy, userId));
 }

@@ -38,6 +38,7 @@ export const jobs = pgTable(
   },
   (table) => [
     index('jobs_of_institution').on(table.institutionId, table.state, table.createdAt, table.id),
+    index('jobs_of_poster').on(table.postedBy),
     uniqueIndex('jobs_once')
       .on(table.institutionId, table.clientId)
       .where(sql`client_id is not null`),
