@@ -491,6 +491,7 @@ CREATE INDEX "members_institution_id_joined_at_user_id_index" ON "members" USING
 CREATE INDEX "submissions_state_submitted_at_institution_id_index" ON "submissions" USING btree ("state","submitted_at","institution_id");--> statement-breakpoint
 CREATE INDEX "submissions_licence_path_index" ON "submissions" USING btree ("licence_path");--> statement-breakpoint
 CREATE INDEX "jobs_of_institution" ON "jobs" USING btree ("institution_id","state","created_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_of_poster" ON "jobs" USING btree ("posted_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "jobs_once" ON "jobs" USING btree ("institution_id","client_id") WHERE client_id is not null;--> statement-breakpoint
 CREATE INDEX "listings_newest" ON "listings" USING btree ("published_at","job_id","salary_max","salary_min","discipline","type","city");--> statement-breakpoint
 CREATE INDEX "listings_newest_in_discipline" ON "listings" USING btree ("discipline","published_at","job_id","salary_max","salary_min","type","city");--> statement-breakpoint
