@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Platform } from '../../platform/platform';
 import { users } from '../accounts/tables';
 import { purgeChatsOf } from '../chat/purge';
+import { forgetPoster } from '../jobs/stewardship';
 import { removeUploadsOf } from '../media/removal';
 import { pendingPurges } from './tables';
 
@@ -9,6 +10,7 @@ import { pendingPurges } from './tables';
 async function purge(platform: Platform, userId: string): Promise<void> {
   await platform.db.transaction(async (tx) => {
     await purgeChatsOf(tx, userId);
+    await forgetPoster(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
   });
   await removeUploadsOf(platform, userId);
