@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './chatStandIn';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -34,3 +35,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...phone(), height: 100 }),
   };
 });
+
+jest.mock('@/lib/features/chat/client/socketTransport', () => ({
+  socketTransport: () => jest.requireActual('./chatStandIn').chatSocket().transport,
+}));

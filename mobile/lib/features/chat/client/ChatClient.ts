@@ -90,7 +90,7 @@ export class ChatClient<File> {
   }
 
   private catchUp(): void {
-    void this.sync.catchUp();
+    this.sync.catchUp();
     this.outdated.raise();
   }
 
@@ -119,8 +119,12 @@ export class ChatClient<File> {
         this.inbox.update(conversationId, (known) => move(known, seq));
       },
       typing: (notice) => notice.userId !== userId && this.typing.show(notice.conversationId),
-      'conversation.changed': ({ conversationId }) =>
-        conversationId ? this.sync.refresh(conversationId) : this.catchUp(),
+      'conversation.changed': ({ conversationId }) => {
+        if (!conversationId) return this.catchUp();
+        // The change may be a message whose own events were lost.
+        this.sync.refresh(conversationId);
+        this.sync.refreshTotal();
+      },
       [APPLICATION_CHANGED]: (change) => {
         for (const id of this.threads.watchedIds) {
           if (this.inbox.find(id)?.jobId === change.jobId) this.sync.refresh(id);

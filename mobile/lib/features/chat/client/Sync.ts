@@ -69,13 +69,15 @@ export class Sync {
   }
 
   /** Learns what was missed while there was no link. */
-  async catchUp(): Promise<void> {
-    const { request, inbox, threads } = this.parts;
-    for (const id of threads.watchedIds) this.refresh(id);
-    await Promise.all([
-      this.persist('inbox', () => this.list({ limit: FIRST_PAGE })),
-      this.persist('total', async () => inbox.takeTotal(await request('GET /me/unread', {}))),
-    ]);
+  catchUp(): void {
+    for (const id of this.parts.threads.watchedIds) this.refresh(id);
+    void this.persist('inbox', () => this.list({ limit: FIRST_PAGE }));
+    this.refreshTotal();
+  }
+
+  refreshTotal(): void {
+    const { request, inbox } = this.parts;
+    void this.persist('total', async () => inbox.takeTotal(await request('GET /me/unread', {})));
   }
 
   stop(): void {
