@@ -42,7 +42,7 @@ export function PushBanner({ push, onDismiss }: PushBannerProps): ReactElement {
       <Animated.View style={{ transform: [{ translateY }] }}>
         <View
           role="alert"
-          className="flex-row items-center rounded-card border border-line bg-surface pr-1"
+          className="flex-row items-center rounded-card border border-outline/50 bg-surface pr-1"
           style={shadows.floating}
         >
           <Pressable

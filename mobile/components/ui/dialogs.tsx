@@ -100,10 +100,10 @@ export function chooseAction<const Value>(
       <SheetHeader title={title} onClose={() => answer()} />
       <ScrollView contentContainerClassName="pb-3">
         {options.map(
-          (option) =>
+          (option, index) =>
             option && (
               <ListRow
-                key={option.label}
+                key={index}
                 title={option.label}
                 icon={option.icon}
                 destructive={option.destructive}

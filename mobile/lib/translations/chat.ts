@@ -110,7 +110,7 @@ export const chat = subject({
       job: 'Job',
       resume: 'Résumé',
       contact: 'Contact',
-      decline: 'Decline',
+      decline: 'Not a fit',
     },
     resume: {
       title: 'Résumé',
@@ -183,7 +183,7 @@ export const chat = subject({
       title: 'Decline politely',
       label: 'Your message',
       send: 'Send and decline',
-      rejects: 'The application is also marked as not a fit. That is final.',
+      rejects: 'The application is declined too. That cannot be undone.',
       seeker:
         'Thank you for your time. This role is not the right fit for me just now, and I hope you find the right person soon.',
       employer:
@@ -325,7 +325,7 @@ export const chat = subject({
       job: '发职位',
       resume: '发简历',
       contact: '联系方式',
-      decline: '婉拒',
+      decline: '不合适',
     },
     resume: {
       title: '简历',

@@ -10,6 +10,7 @@ import { useIsReconnecting } from '@/lib/features/chat/useIsReconnecting';
 import { peerAffiliation, peerName } from '@/lib/features/chat/wording';
 import { useTranslation } from '@/lib/i18n';
 import { ConversationFooter } from '../composer/ConversationFooter';
+import { useIsKeyboardUp } from '../composer/useIsKeyboardUp';
 import { ChatSheets } from '../sheets/ChatSheets';
 import { MessageList } from './MessageList';
 import { PinnedJob } from './PinnedJob';
@@ -24,6 +25,8 @@ export function ConversationView({
   const { openMenu } = useConversationActions(conversation);
   const isTyping = useStore(useChatClient().typing.store, (typists) => id in typists);
   const isReconnecting = useIsReconnecting();
+  // A small phone has room for the keyboard and the messages, and little else.
+  const isKeyboardUp = useIsKeyboardUp();
   const activity = isReconnecting ? t('chat.connecting') : isTyping && t('chat.typing');
 
   return (
@@ -35,7 +38,7 @@ export function ConversationView({
         actions={
           <IconButton icon="ellipsis-horizontal" label={t('chat.menu.open')} onPress={openMenu} />
         }
-        toolbar={job && <PinnedJob conversation={conversation} job={job} />}
+        toolbar={job && !isKeyboardUp && <PinnedJob conversation={conversation} job={job} />}
         footer={<ConversationFooter conversation={conversation} />}
       >
         <View className="flex-1 bg-surface">

@@ -5,9 +5,11 @@ import { useStore } from 'zustand';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { Picture } from '@/components/media/Picture';
 import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useChatClient } from '@/lib/features/chat/accountClient';
 import { isStored, type RowSource } from '@/lib/features/chat/rows';
+import { useCanRecall } from '@/lib/features/chat/useCanRecall';
 import { useCard } from '@/lib/features/chat/useCard';
 import { usePreviewUri } from '@/lib/features/media/queuedMedia';
 import { useTranslation } from '@/lib/i18n';
@@ -42,6 +44,7 @@ function StoredImage({
 }: LayerProps & { message: MessageOf<'image'> }): ReactElement {
   const { t } = useTranslation();
   const { data: card, error, refetch } = useCard(message);
+  const canRecall = useCanRecall(message);
   const [isBroken, setBroken] = useState(false);
   const [isOpen, setOpen] = useState(false);
   const failed = isBroken || (!card && error !== null);
@@ -71,6 +74,15 @@ function StoredImage({
           card && <Picture url={card.thumbUrl} onError={() => setBroken(true)} />
         )}
       </Pressable>
+      {canRecall && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="on-primary"
+          label={t('chat.message.options')}
+          onPress={onMenu}
+          className="absolute right-1 top-1 bg-black/50"
+        />
+      )}
       {isOpen && card && (
         <MediaViewer
           items={[{ mediaUrl: card.url, thumbUrl: card.thumbUrl }]}

@@ -25,10 +25,12 @@ export function MessageBody({ row, closed, onMenu }: MessageBodyProps): ReactEle
   if (content.type === 'image') return <ImageBubble key={key} source={source} onMenu={onMenu} />;
   if (isStored(source)) {
     const props = { isMine, closed, onMenu };
-    if (source.type === 'resume') return <ResumeCard key={key} message={source} {...props} />;
-    if (source.type === 'job') return <JobCard key={key} message={source} {...props} />;
-    if (source.type === 'invite') return <InviteCard key={key} message={source} {...props} />;
-    if (source.type === 'contact') return <ContactCard key={key} message={source} {...props} />;
+    // A block or a deletion closes the chat, and changes what a card may show: it loads anew.
+    const cardKey = `${key} ${closed}`;
+    if (source.type === 'resume') return <ResumeCard key={cardKey} message={source} {...props} />;
+    if (source.type === 'job') return <JobCard key={cardKey} message={source} {...props} />;
+    if (source.type === 'invite') return <InviteCard key={cardKey} message={source} {...props} />;
+    if (source.type === 'contact') return <ContactCard key={cardKey} message={source} {...props} />;
   } else if (source.content.type !== 'text') {
     return <UnsentCard content={source.content} onMenu={onMenu} />;
   }

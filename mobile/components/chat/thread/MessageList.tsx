@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type NativeScrollEvent } from 'react-native';
+import { Platform, View, type NativeScrollEvent } from 'react-native';
 import { CountBadge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -24,6 +24,9 @@ const anchoring = {
   autoscrollToBottomThreshold: NEAR_END,
   animateAutoScrollToBottom: false,
 };
+
+// In a browser, scrolling to a new message would count as a drag.
+const dismissMode = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 const keyOf = (row: Row): string => row.key;
 const typeOf = ({ source }: Row): string => (isStored(source) ? source : source.content).type;
@@ -88,6 +91,7 @@ function MessageListView({ conversation }: { conversation: KnownConversation }):
         onStartReachedThreshold={1.5}
         onScroll={({ nativeEvent }) => setAtEnd(isNearEnd(nativeEvent))}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={dismissMode}
         ListHeaderComponent={<ThreadStart thread={thread} side={conversation.side} />}
         ListFooterComponent={EndGap}
       />

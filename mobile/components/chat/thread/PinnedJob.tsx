@@ -32,15 +32,17 @@ export function PinnedJob({ conversation, job }: PinnedJobProps): ReactElement {
         onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
         className="min-h-11 flex-1 gap-0.5 px-3 py-2 active:opacity-70"
       >
-        <Text variant="label" numberOfLines={1}>
-          {job.title}
-        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" numberOfLines={1} className="shrink">
+            {job.title}
+          </Text>
+          {score !== null && <ScorePill score={score} />}
+        </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="label" tone="link">
             {formatSalary(job)}
           </Text>
           {job.state !== 'open' && <Badge label={t('chat.jobClosed')} tone="warning" />}
-          {score !== null && <ScorePill score={score} />}
         </View>
       </Pressable>
       {application && side === 'employer' && canDecide(application.state) ? (
@@ -49,7 +51,7 @@ export function PinnedJob({ conversation, job }: PinnedJobProps): ReactElement {
           aria-label={`${t('chat.moveApplication')}: ${applicationStateName(application.state, side)}`}
           disabled={isMoving}
           onPress={() => decide(application, peerName(conversation))}
-          className="min-h-11 flex-row items-center gap-1 self-stretch border-l border-line px-3 active:opacity-70"
+          className="min-h-11 flex-row items-center gap-1 self-stretch border-l border-line px-2 active:opacity-70"
         >
           {state}
           <Icon name="chevron-down" size={16} />

@@ -22,7 +22,8 @@ useSession.subscribe(({ session }) => {
   running = undefined;
 });
 
-function clientOf(userId: string): AppChatClient {
+/** The signed-in account's client. It starts on first use, and stops when the session ends. */
+export function chatClientOf(userId: string): AppChatClient {
   running ??= {
     userId,
     client: new ChatClient({
@@ -42,8 +43,7 @@ function clientOf(userId: string): AppChatClient {
   return running.client;
 }
 
-/** The signed-in account's client. It starts on first use, and stops when the session ends. */
 export function useChatClient(): AppChatClient {
   const { id } = useMe();
-  return useState(() => clientOf(id))[0];
+  return useState(() => chatClientOf(id))[0];
 }
