@@ -4,7 +4,9 @@ import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/lib/api/api';
 import { invalidate, queryClient } from '@/lib/api/queryClient';
 import { getApiData, setApiData, useApiQuery } from '@/lib/api/useApiQuery';
+import { saveProfile } from '@/lib/session/lifecycle';
 import { refreshMe } from '@/lib/session/profile';
+import { useSession } from '@/stores/session';
 
 const ROUTE = 'GET /me/portfolio';
 
@@ -17,8 +19,11 @@ export async function refreshPortfolio(): Promise<void> {
   await Promise.allSettled([invalidate(ROUTE), refreshMe()]);
 }
 
-export async function changeSeeker(change: Partial<SeekerChange>): Promise<void> {
-  await api('PATCH /me/seeker', { body: change });
+export async function changeSeeker(change: SeekerChange): Promise<void> {
+  const seeker = await api('PATCH /me/seeker', { body: change });
+  // Taken from the reply, so that the visibility switch is true even if the next read fails.
+  const me = useSession.getState().session?.profile;
+  if (me) await saveProfile({ ...me, seeker });
   await refreshPortfolio();
 }
 
