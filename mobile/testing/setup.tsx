@@ -39,3 +39,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('@/lib/features/chat/client/socketTransport', () => ({
   socketTransport: () => jest.requireActual('./chatStandIn').chatSocket().transport,
 }));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.requireActual('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -11,13 +11,7 @@ import { Text, type TextTone } from '@/components/ui/Text';
 import { useChatClient } from '@/lib/features/chat/accountClient';
 import { useConversationActions } from '@/lib/features/chat/useConversationActions';
 import { useMessageDraft } from '@/lib/features/chat/useMessageDraft';
-import {
-  contentPreview,
-  inboxTime,
-  messagePreview,
-  peerAffiliation,
-  peerName,
-} from '@/lib/features/chat/wording';
+import { contentPreview, inboxTime, messagePreview, peerName } from '@/lib/features/chat/wording';
 import { formatSalary } from '@/lib/format/salary';
 import { formatDay, formatTime } from '@/lib/format/time';
 import { useTranslation } from '@/lib/i18n';
@@ -64,23 +58,10 @@ function InboxRowView({ conversation }: { conversation: Conversation }): ReactEl
   const appointment =
     interview &&
     `${t('chat.inbox.interview')} · ${formatDay(interview.at)} ${formatTime(interview.at)}`;
-  const spoken = [
-    name,
-    unread > 0 && t('chat.inbox.unreadCount', { count: unread }),
-    pinned && t('chat.inbox.pinned'),
-    muted && t('chat.inbox.muted'),
-    peerAffiliation(conversation),
-    job?.title,
-    flag?.label,
-    text,
-    time,
-    appointment,
-  ];
 
   return (
     <Pressable
       role="button"
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
       onLongPress={openMenu}
       className={clsx(
@@ -121,9 +102,21 @@ function InboxRowView({ conversation }: { conversation: Conversation }): ReactEl
             {flag && <Text variant="label" tone={flag.tone}>{`${flag.label} `}</Text>}
             {text}
           </Text>
-          {pinned && <Icon name="pin" size={14} color="hint" />}
-          {muted && <Icon name="notifications-off" size={14} color="hint" />}
-          <CountBadge count={unread} />
+          {pinned && (
+            <View role="img" aria-label={t('chat.inbox.pinned')}>
+              <Icon name="pin" size={14} color="hint" />
+            </View>
+          )}
+          {muted && (
+            <View role="img" aria-label={t('chat.inbox.muted')}>
+              <Icon name="notifications-off" size={14} color="hint" />
+            </View>
+          )}
+          {unread > 0 && (
+            <View role="img" aria-label={t('chat.inbox.unreadCount', { count: unread })}>
+              <CountBadge count={unread} />
+            </View>
+          )}
         </View>
         {appointment && (
           <Badge

@@ -6,10 +6,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ErrorState } from '@/components/ui/QueryState';
 import { Spinner } from '@/components/ui/Spinner';
-import { useChatClient } from '@/lib/features/chat/accountClient';
+
 import type { KnownConversation } from '@/lib/features/chat/client/knownConversation';
 import { isStored, type Row } from '@/lib/features/chat/rows';
-import { useIsReading } from '@/lib/features/chat/useIsReading';
+import { useReading } from '@/lib/features/chat/useReading';
 import { useThread } from '@/lib/features/chat/useThread';
 import { peerName } from '@/lib/features/chat/wording';
 import { useTranslation } from '@/lib/i18n';
@@ -38,7 +38,7 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 
 function MessageListView({ conversation }: { conversation: KnownConversation }): ReactElement {
   const { t } = useTranslation();
-  const client = useChatClient();
+
   const { id, unread, closed } = conversation;
   const thread = useThread(conversation);
   const { rows, lastSeq } = thread;
@@ -46,10 +46,7 @@ function MessageListView({ conversation }: { conversation: KnownConversation }):
   const [isAtEnd, setAtEnd] = useState(true);
   const name = peerName(conversation);
 
-  const isReading = useIsReading() && isAtEnd;
-  useEffect(() => {
-    if (isReading) client.markRead(id, lastSeq);
-  }, [client, id, lastSeq, isReading]);
+  useReading(id, lastSeq, isAtEnd);
 
   const scrollToEnd = (): void => void list.current?.scrollToEnd({ animated: false });
   const last = rows.at(-1);

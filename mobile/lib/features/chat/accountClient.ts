@@ -18,7 +18,7 @@ let running: { userId: string; client: AppChatClient } | undefined;
 
 useSession.subscribe(({ session }) => {
   if (running?.userId === session?.profile.id) return;
-  running?.client.stop();
+  running?.client.leave();
   running = undefined;
 });
 

@@ -324,6 +324,18 @@ describe('threads and counts', () => {
     expect(JSON.stringify(await accountStorage(seeker.id).entries(''))).not.toContain('my secret');
   });
 
+  test('an ended session leaves the outbox on the device, and no chats', async () => {
+    peerWrites('hello');
+    const client = await launch();
+    await pass(defaultTimes.saveMs);
+    chatSocket().goDown();
+    await say(client, 'unsent');
+    client.leave();
+    await pass(HOUR);
+    const names = Object.keys(await accountStorage(seeker.id).entries(''));
+    expect(names).toEqual([expect.stringMatching(/^outbox:/)]);
+  });
+
   test('the device keeps a bounded copy, however much is said', async () => {
     await launch();
     for (let chat = 0; chat < 40; chat++) {

@@ -83,6 +83,13 @@ export class ChatClient<File> {
     for (const part of [connection, inbox, threads, outbox, typing, sync, timers]) part.stop();
   }
 
+  /** For the end of a session: of all that the device holds, only the outbox stays. */
+  leave(): void {
+    this.stop();
+    this.inbox.removeCopy();
+    this.threads.forgetAll();
+  }
+
   private resume(): void {
     void this.outbox.resume();
     for (const { id } of this.inbox.all) this.reportRead(id);
@@ -119,12 +126,8 @@ export class ChatClient<File> {
         this.inbox.update(conversationId, (known) => move(known, seq));
       },
       typing: (notice) => notice.userId !== userId && this.typing.show(notice.conversationId),
-      'conversation.changed': ({ conversationId }) => {
-        if (!conversationId) return this.catchUp();
-        // The change may be a message whose own events were lost.
-        this.sync.refresh(conversationId);
-        this.sync.refreshTotal();
-      },
+      'conversation.changed': ({ conversationId }) =>
+        conversationId ? this.sync.noteChange(conversationId) : this.catchUp(),
       [APPLICATION_CHANGED]: (change) => {
         for (const id of this.threads.watchedIds) {
           if (this.inbox.find(id)?.jobId === change.jobId) this.sync.refresh(id);

@@ -88,6 +88,10 @@ export class Inbox {
     if (conversations.delete(id)) this.store.setState({ conversations });
   }
 
+  removeCopy(): void {
+    this.storage.remove(STORAGE_NAME).catch(() => undefined);
+  }
+
   stop(): void {
     this.timers.stop();
   }

@@ -28,7 +28,7 @@ interface Parts {
 export class Sync {
   private readonly timers = new Timers();
   /** The refreshes in flight, and whether each has been asked for again since it began. */
-  private readonly refreshing = new Map<string, boolean>();
+  private refreshing = new Map<string, boolean>();
   private requests = 0;
 
   constructor(private readonly parts: Parts) {}
@@ -57,41 +57,63 @@ export class Sync {
     }
   }
 
-  /** Fetches in the background. A burst of calls makes two requests at most. */
   refresh(id: string): void {
-    if (this.refreshing.has(id)) return void this.refreshing.set(id, true);
-    this.refreshing.set(id, false);
-    void this.persist(id, () => this.fetch(id)).then(() => {
-      const isAskedAgain = this.refreshing.get(id);
-      this.refreshing.delete(id);
-      if (isAskedAgain) this.refresh(id);
-    });
+    this.inBackground(id, () => this.fetch(id));
+  }
+
+  /** For a change that may include a message whose own events were lost. */
+  noteChange(id: string): void {
+    // An unknown chat is left to the list, which omits one that was opened and never written in.
+    if (this.parts.inbox.find(id)) this.refresh(id);
+    else this.refreshFirstPage();
+    this.refreshTotal();
   }
 
   /** Learns what was missed while there was no link. */
   catchUp(): void {
+    // A request that hangs on the old network must not hold these up.
+    this.refreshing = new Map();
     for (const id of this.parts.threads.watchedIds) this.refresh(id);
-    void this.persist('inbox', () => this.list({ limit: FIRST_PAGE }));
+    this.refreshFirstPage();
     this.refreshTotal();
-  }
-
-  refreshTotal(): void {
-    const { request, inbox } = this.parts;
-    void this.persist('total', async () => inbox.takeTotal(await request('GET /me/unread', {})));
   }
 
   stop(): void {
     this.timers.stop();
   }
 
+  private refreshFirstPage(): void {
+    this.inBackground('inbox', () => this.list({ limit: FIRST_PAGE }));
+  }
+
+  private refreshTotal(): void {
+    const { request, inbox } = this.parts;
+    this.inBackground('total', async () => inbox.takeTotal(await request('GET /me/unread', {})));
+  }
+
+  /** A burst of calls makes two requests at most. */
+  private inBackground(name: string, task: () => Promise<unknown>): void {
+    const { refreshing } = this;
+    if (refreshing.has(name)) return void refreshing.set(name, true);
+    refreshing.set(name, false);
+    void this.keepTrying(name, task).then(() => {
+      const isAskedAgain = refreshing.get(name);
+      refreshing.delete(name);
+      if (isAskedAgain && this.parts.connection.isOnline) this.inBackground(name, task);
+    });
+  }
+
   /** Tries once, and again later while the link stays up. The next link catches up anyway. */
-  private async persist(name: string, task: () => Promise<unknown>, failures = 0): Promise<void> {
+  private async keepTrying(
+    name: string,
+    task: () => Promise<unknown>,
+    failures = 0,
+  ): Promise<void> {
     const { connection, times } = this.parts;
-    this.timers.cancel(name);
     await task().catch((error: unknown) => {
       if (!isPassing(error) || !connection.isOnline) return;
       this.timers.start(name, retryDelay(failures, times), () =>
-        this.persist(name, task, failures + 1),
+        this.keepTrying(name, task, failures + 1),
       );
     });
   }

@@ -72,6 +72,10 @@ export class Threads {
     this.storage.remove(PREFIX + id).catch(() => undefined);
   }
 
+  forgetAll(): void {
+    for (const id of [...this.held.keys()]) this.forget(id);
+  }
+
   stop(): void {
     this.timers.stop();
     for (const thread of this.held.values()) thread.stop();
