@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 interface ChipProps {
   label: string;
+  /** What a screen reader says, where the label alone would not tell what a tap does. */
+  spokenLabel?: string;
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
@@ -15,6 +17,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  spokenLabel = label,
   onPress,
   selected = false,
   icon,
@@ -25,7 +28,7 @@ export function Chip({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={onPress}
       className="min-h-11 max-w-full justify-center py-1 active:opacity-70"

@@ -41,9 +41,9 @@ export const applications = subject({
       emptyHint: 'Short of time? A consultant can pick candidates for you.',
       appliedAt: 'Applied at {{pay}}, before the salary changed.',
       scoredThen: 'Scored as on the day of applying.',
+      report: 'Report this applicant',
       decide: 'Change state',
       move: {
-        viewed: 'Mark as viewed',
         interview: 'Move to interview',
         hired: 'Hire',
         rejected: 'Decline',
@@ -96,9 +96,9 @@ export const applications = subject({
       emptyHint: '没时间找人？可以请招聘顾问帮你筛选。',
       appliedAt: '对方投递时的薪资是 {{pay}}，之后有过调整。',
       scoredThen: '按投递当天计分。',
+      report: '举报该求职者',
       decide: '更改状态',
       move: {
-        viewed: '标为已查看',
         interview: '进入面试',
         hired: '录用',
         rejected: '不合适',
