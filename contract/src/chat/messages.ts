@@ -67,7 +67,8 @@ export const inviteDetails = z.object({
   replaces: id.optional(),
 });
 
-const sent = z.object({ conversationId: id, clientId: id });
+// The client id keeps its letter case, so that the sender recognises it in the answer.
+const sent = z.object({ conversationId: id, clientId: z.guid() });
 
 /** What `message.send` carries. */
 export const messageSend = z.discriminatedUnion('type', [

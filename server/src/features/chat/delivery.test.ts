@@ -137,6 +137,13 @@ describe('a repeat', () => {
     expect(await bodies(seeker)).toEqual(['a', 'b']);
   });
 
+  test('is answered with the client id in the letter case it was sent in', async () => {
+    const { seeker } = await openChat(server);
+    const clientId = randomUUID().toUpperCase();
+    expect(await seeker.say(text('a', { clientId }))).toMatchObject({ clientId, seq: 2 });
+    expect(await seeker.say(text('a', { clientId }))).toMatchObject({ clientId, seq: 2 });
+  });
+
   test('is per sender: the other side may use the same client id', async () => {
     const { seeker, employer } = await openChat(server);
     const send = text('same id');

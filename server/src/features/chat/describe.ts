@@ -18,6 +18,11 @@ import { conversations, messages } from './tables';
 
 const DELETED_NAME = 'Deleted user';
 
+const messageJson = sql`json_build_object(${sql.join(
+  Object.entries(messageColumns).map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`),
+  sql`, `,
+)})`;
+
 function selectFacts({ db, clock }: Context, userId: string, ids: string[]) {
   const { id, seekerId, employerId, institutionId, jobId, lastSeq } = conversations;
   const peerId = sql`case when ${seekerId} = ${userId} then ${employerId} else ${seekerId} end`;
@@ -25,7 +30,9 @@ function selectFacts({ db, clock }: Context, userId: string, ids: string[]) {
   return db
     .select({
       row: conversations,
-      lastMessage: messageColumns,
+      // A subquery, since as a join the planner may read a long chat from its start.
+      lastMessage: sql<Message | null>`(select ${messageJson} from ${messages}
+        where ${messages.conversationId} = ${id} and ${messages.seq} = ${lastSeq})`,
       refusal: writeRefusal(userId),
       isBlocked,
       peerName: sql<string | null>`(select ${users.displayName} from ${users}
@@ -45,7 +52,6 @@ function selectFacts({ db, clock }: Context, userId: string, ids: string[]) {
     })
     .from(conversations)
     .innerJoin(institutions, eq(institutions.id, institutionId))
-    .leftJoin(messages, and(eq(messages.conversationId, id), eq(messages.seq, lastSeq)))
     .leftJoin(jobs, eq(jobs.id, jobId))
     .leftJoin(applications, and(eq(applications.seekerId, seekerId), eq(applications.jobId, jobId)))
     .where(and(inArray(id, ids), takesPart(userId)));
@@ -82,7 +88,7 @@ export async function describeConversations(
       lastSeq: row.lastSeq,
       readSeq: row[`${side}ReadSeq`],
       peerReadSeq: row[`${otherSide(side)}ReadSeq`],
-      lastMessage: fact.lastMessage as Message | null,
+      lastMessage: fact.lastMessage && { ...fact.lastMessage, sentAt: row.lastMessageAt },
       pinned: row[`${side}Pinned`],
       muted: row[`${side}Muted`],
       closed: fact.refusal !== null,

@@ -7,6 +7,7 @@ import { createThrottle } from '../../platform/http/throttle';
 import type { UserSocket } from '../../platform/realtime/realtime';
 import { peerOf, takeSeat } from './access';
 import { devicesOf, type Audience } from './announce';
+import { gatherWrites } from './gatherWrites';
 import { createGroupCommit } from './groupCommit';
 import { markRead } from './reading';
 import { SendLane, type LaneServices } from './SendLane';
@@ -77,6 +78,7 @@ export function serveChatSockets(context: Context): { close(): Promise<void> } {
   const onProbe = (...given: unknown[]): void => reply(given.at(-1));
 
   context.realtime.io.on('connection', (socket) => {
+    gatherWrites(socket.request.socket);
     socket
       .on('message.send', onSend)
       .on('read', onRead)

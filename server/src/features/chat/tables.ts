@@ -102,7 +102,7 @@ export const messages = pgTable(
 );
 
 export const unreadTotals = pgTable('unread_totals', {
-  // No foreign key: a recall may still be written to the chat of a purged user.
+  // No foreign key: a card in the chat of a purged user can still be declined.
   userId: uuid().primaryKey(),
   total: integer().notNull(),
   version: bigint({ mode: 'number' }).notNull(),
