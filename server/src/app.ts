@@ -25,6 +25,8 @@ export interface App {
   close(): Promise<void>;
 }
 
+/** Node's five minutes would cut off a 100 MB video on a slow mobile link. */
+const UPLOAD_TIMEOUT_MS = 30 * 60 * 1000;
 const SHUTDOWN_GRACE_MS = 10_000;
 /** Lets thousands of clients reconnect at once; the kernel may cap it lower. */
 const LISTEN_BACKLOG = 8192;
@@ -32,7 +34,7 @@ const LISTEN_BACKLOG = 8192;
 export async function createApp(platform: Platform): Promise<App> {
   const { config, log } = platform;
   const web = express();
-  const httpServer = createServer(web);
+  const httpServer = createServer({ requestTimeout: UPLOAD_TIMEOUT_MS }, web);
   const authenticate = createAuthenticator(platform);
   const context: Context = {
     ...platform,

@@ -6,6 +6,7 @@ import type { Viewer } from '../../platform/http/viewer';
 import type { Platform } from '../../platform/platform';
 import { institutions, members } from '../institutions/tables';
 import { mediaUrl } from '../media/links';
+import { reindexSeeker } from '../seekers/editing';
 import { seekers } from '../seekers/tables';
 import { users } from './tables';
 
@@ -79,6 +80,9 @@ export async function changeProfile(
   // Nothing could switch a staff account back.
   const isStaff = viewer.role === 'admin' || viewer.role === 'consultant';
   if (change.role && isStaff) throw new ApiError('staff_role_fixed');
-  await updateUser(platform.db, viewer.userId, change);
+  await platform.db.transaction(async (tx) => {
+    await updateUser(tx, viewer.userId, change);
+    if (change.displayName && viewer.seeker) await reindexSeeker(tx, viewer.userId);
+  });
   return readProfile(platform, viewer);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Session } from '@art-jobs/contract/accounts/schemas';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, lt, ne, or, sql, type SQL } from 'drizzle-orm';
@@ -34,18 +35,25 @@ async function describeSession(
   };
 }
 
+export async function openSession(
+  { db, clock }: Platform,
+  userId: string,
+): Promise<{ sessionId: string; refreshToken: string }> {
+  const [sessionId, refreshToken] = [randomUUID(), randomToken()];
+  const expiresAt = addDays(clock.now(), IDLE_DAYS).toISOString();
+  await db
+    .insert(sessions)
+    .values({ id: sessionId, userId, tokenHash: hashToken(refreshToken), expiresAt });
+  return { sessionId, refreshToken };
+}
+
 export async function startSession(
   platform: Platform,
   user: Pick<User, 'id' | 'suspendedAt'>,
 ): Promise<Session> {
   if (user.suspendedAt) throw new ApiError('account_suspended');
-  const refreshToken = randomToken();
-  const expiresAt = addDays(platform.clock.now(), IDLE_DAYS).toISOString();
-  const [session] = await platform.db
-    .insert(sessions)
-    .values({ userId: user.id, tokenHash: hashToken(refreshToken), expiresAt })
-    .returning({ id: sessions.id });
-  return describeSession(platform, session?.id, refreshToken);
+  const { sessionId, refreshToken } = await openSession(platform, user.id);
+  return describeSession(platform, sessionId, refreshToken);
 }
 
 /** The successor is derived from the token, so a retry after a lost reply gets the same one. */
