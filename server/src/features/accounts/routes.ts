@@ -1,6 +1,7 @@
 import type { Context, Feature } from '../../platform/feature';
 import { addressOf } from '../../platform/http/address';
 import { setUpFirstAdmin } from './admins';
+import { exportData } from './exportData';
 import { clearExpiredLinks } from './oneTimeLinks';
 import { createPasswordService } from './passwords';
 import { createPhoneCodeService } from './phoneCodes';
@@ -23,6 +24,7 @@ export function createAccountsFeature(context: Context): Feature {
       'POST /auth/setup': ({ body }) => setUpFirstAdmin(context, body),
       'POST /auth/reset': ({ body }) => passwords.reset(body),
       'GET /me': ({ viewer }) => readProfile(context, viewer),
+      'GET /me/export': ({ viewer }) => exportData(context, viewer),
       'PATCH /me': ({ viewer, body }) => changeProfile(context, viewer, body),
       'PUT /me/password': ({ viewer, body, request }) =>
         passwords.change(viewer, body, addressOf(request)),
