@@ -8,6 +8,7 @@ import type { Queryable } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/ApiError';
 import type { Platform } from '../../platform/platform';
 import { appendStatement } from './appendStatement';
+import { countAppended, statementName } from './statementName';
 
 export type Content<Each = Message> = Each extends Message
   ? Pick<Each, 'type' | 'body' | 'meta'>
@@ -95,8 +96,9 @@ export async function appendMessages(
   { pool, clock }: Pick<Platform, 'pool' | 'clock'>,
   drafts: Draft[],
 ): Promise<Appended[]> {
+  countAppended(pool, drafts.length);
   const { rows } = await pool.query<ResultRow>({
-    name: 'append-messages',
+    name: statementName(pool, 'append-messages'),
     text: prepared.sql,
     values: fillPlaceholders(prepared.params, {
       drafts: encode(drafts),

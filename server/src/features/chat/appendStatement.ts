@@ -9,7 +9,7 @@ export function messageIdOf(senderId: SQLWrapper | string, clientId: SQLWrapper 
 /**
  * Checks, numbers and stores any number of messages, and moves every counter that they touch.
  * Conversations are locked in id order and then totals in user order, so two of these never deadlock.
- * Each look-up is lateral, which keeps it an index probe whatever the planner believes of the sizes.
+ * Each look-up is lateral, since the planner cannot know a batch's size and would choose joins badly.
  */
 export function appendStatement(draftsJson: SQLWrapper | string, now: SQLWrapper | string): SQL {
   const sender = sql`draft."senderId"`;

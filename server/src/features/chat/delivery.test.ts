@@ -25,7 +25,7 @@ function loseNextCommit(when) {
   const { pool } = server.context;
   const query = pool.query.bind(pool);
   const spy = vi.spyOn(pool, 'query').mockImplementation(async (statement, ...rest) => {
-    if (statement.name !== 'append-messages') return query(statement, ...rest);
+    if (!statement.name?.startsWith('append-messages')) return query(statement, ...rest);
     spy.mockRestore();
     if (when === 'after') await query(statement);
     throw new Error('Connection terminated unexpectedly');

@@ -6,6 +6,7 @@ import type { Queryable } from '../../platform/database/database';
 import type { Context } from '../../platform/feature';
 import { found } from '../../platform/http/ApiError';
 import { devicesOf } from './announce';
+import { statementName } from './statementName';
 import { unreadTotals } from './tables';
 
 interface ReadRow {
@@ -15,9 +16,7 @@ interface ReadRow {
 }
 
 // `target` is read without the lock, so it is a message that this statement's snapshot holds.
-const markReadQuery = {
-  name: 'mark-read',
-  text: `
+const MARK_READ = `
     with seat as (
       select id, seeker_id = $2 as is_seeker, least($3::float8, last_seq)::int as seq,
         case when seeker_id = $2 then employer_id else seeker_id end as peer_id
@@ -55,8 +54,7 @@ const markReadQuery = {
       (select json_build_object('conversationId', seat.id, 'count', count, 'total', total,
           'version', version, 'lastSeq', last_seq, 'readSeq', moved.seq)
         from moved, totalled) as unread
-    from seat`,
-};
+    from seat`;
 
 /** The position only moves forward, and anything past the end means the last message. */
 export async function markRead(
@@ -65,7 +63,8 @@ export async function markRead(
   { conversationId, seq }: ReadMark,
 ): Promise<void> {
   const values = [conversationId, userId, seq, context.clock.now().toISOString()];
-  const { rows } = await context.pool.query<ReadRow>({ ...markReadQuery, values });
+  const name = statementName(context.pool, 'mark-read');
+  const { rows } = await context.pool.query<ReadRow>({ name, text: MARK_READ, values });
   const { peerId, unread } = found(rows[0]);
   if (!unread) return;
   devicesOf(context, userId, peerId).emit('read', { conversationId, userId, seq: unread.readSeq });
