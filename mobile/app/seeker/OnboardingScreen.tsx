@@ -32,11 +32,7 @@ export function OnboardingScreen(): ReactElement {
   });
 
   return (
-    <Screen
-      title={t('seekers.onboardingTitle')}
-      actions={<SettingsButton />}
-      footer={<SubmitButton form={form} label={t('seekers.finish')} className="flex-1" />}
-    >
+    <Screen title={t('seekers.onboardingTitle')} actions={<SettingsButton />}>
       <Text tone="muted">{t('seekers.onboardingHint')}</Text>
       <DraftNotice form={form} />
       <ExpectationFields control={form.control} />
@@ -45,6 +41,8 @@ export function OnboardingScreen(): ReactElement {
         name="privacy"
         render={({ field }) => <OnboardingPrivacy value={field.value} onChange={field.onChange} />}
       />
+      {/* Not in the action strip, where she could save without ever scrolling to the privacy choice. */}
+      <SubmitButton form={form} label={t('seekers.finish')} />
     </Screen>
   );
 }

@@ -30,8 +30,9 @@ export function PrivacyScreen(): ReactElement {
       id
         ? api('PUT /me/blocks/:institutionId', { params: { institutionId: id } })
         : api('POST /me/blocks', { body: { nameOrCode: name } }),
-    onSuccess(_result, { name }) {
-      toast(t('privacy.blockedToast', { name }));
+    onSuccess(_result, { id, name }) {
+      // A typed name may have matched nobody, which only the list can say.
+      toast(id ? t('privacy.blockedToast', { name }) : t('common.saved'));
       return refreshBlocks();
     },
   });

@@ -16,7 +16,8 @@ export function Picture({ url, alt = '', ...props }: PictureProps): ReactElement
       source={mediaUrl(url)}
       recyclingKey={url}
       cachePolicy="memory"
-      alt={alt}
+      accessibilityLabel={alt}
+      accessible={alt !== ''}
       draggable={false}
       style={StyleSheet.absoluteFill}
       {...props}

@@ -1,6 +1,6 @@
 import type { WorkItem } from '@art-jobs/contract/seekers/portfolio';
 import { useRef, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Sortable from 'react-native-sortables';
 import { movesOf } from '@/lib/features/seekers/workMoves';
@@ -14,6 +14,8 @@ interface SortableWorksProps {
   onOpen: (work: WorkItem) => void;
 }
 
+// A finger that moves early is scrolling. A browser sees to that itself, and a mouse never waits.
+const EARLY_MOVE_ALLOWANCE = Platform.OS === 'web' ? Infinity : 5;
 const fitContent = { flexGrow: 0 };
 
 export function SortableWorks({ works, onReorder, onOpen }: SortableWorksProps): ReactElement {
@@ -48,6 +50,7 @@ export function SortableWorks({ works, onReorder, onOpen }: SortableWorksProps):
         columns={GRID.columns}
         rowGap={GRID.gap}
         columnGap={GRID.gap}
+        dragActivationFailOffset={EARLY_MOVE_ALLOWANCE}
         inactiveItemOpacity={1}
         onDragStart={() => {
           isDragging.current = true;

@@ -19,7 +19,7 @@ export const privacy = subject({
     blockNamed: 'Block “{{name}}”',
     blockNamedHint:
       'For an employer that has not joined. Give its full registered name or its credit code, as on your contract.',
-    waiting: 'Not joined yet. Blocked as soon as it does',
+    waiting: 'Nobody has joined with exactly this name or code. Whoever does is blocked',
     blockedToast: '{{name}} is blocked',
     unblock: 'Unblock',
     unblockName: 'Unblock {{name}}',
@@ -43,7 +43,7 @@ export const privacy = subject({
     noneJoined: '已入驻的机构中没有找到。',
     blockNamed: '屏蔽“{{name}}”',
     blockNamedHint: '适用于尚未入驻的机构。请填写劳动合同上的单位全称或统一社会信用代码。',
-    waiting: '尚未入驻，入驻后立即屏蔽',
+    waiting: '暂无名称或代码完全一致的机构，入驻后立即屏蔽',
     blockedToast: '已屏蔽{{name}}',
     unblock: '解除屏蔽',
     unblockName: '解除屏蔽{{name}}',

@@ -67,13 +67,11 @@ async function readTier(db: Queryable, wanted: Wanted, tier: Tier): Promise<Pros
     lateral (
       select user_id as id, discipline, city, salary_min as "salaryMin", salary_max as "salaryMax",
         extract(epoch from updated_at)::float8 * 1000 as "updatedMs"
-      from (
-        select * from seekers
-        where ${isListed} and seekers.discipline = demand.discipline and updated_at >= ${activeSince}
-          and ${tier.sameCity ? sql`seekers.city = demand.city` : sql`true`}
-          and ${tier.payOverlaps ? overlaps : sql`true`}
-        order by updated_at desc, user_id desc offset 0) seekers
-      where ${wanted.eligible}
+      from seekers
+      where ${isListed} and seekers.discipline = demand.discipline and updated_at >= ${activeSince}
+        and ${tier.sameCity ? sql`seekers.city = demand.city` : sql`true`}
+        and ${tier.payOverlaps ? overlaps : sql`true`}
+        and ${wanted.eligible}
       order by updated_at desc, user_id desc limit ${Math.max(pool, wanted.count)}) found`);
   return rows;
 }

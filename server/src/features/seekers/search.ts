@@ -43,10 +43,9 @@ async function findIds(db: Queryable, reader: Reader, search: SeekerSearch): Pro
   const hasWords = and(...words.map((word) => sql`strpos(seekers.search_text, ${word}) > 0`));
   const columns = sql`user_id, updated_at, visible, hidden_at`;
 
-  // The visibility rule is the dear part, so it runs last, on rows that are already in order.
-  async function firstOffered(inOrder: SQL): Promise<string[]> {
+  async function firstOffered(matches: SQL): Promise<string[]> {
     const { rows } = await db.execute<{ id: string }>(sql`
-      select user_id as id from (${inOrder} offset 0) seekers
+      select user_id as id from (${matches}) seekers
       where ${isOfferedTo(reader)} ${newestFirst} limit ${count}`);
     return rows.map(({ id }) => id);
   }
@@ -57,22 +56,23 @@ async function findIds(db: Queryable, reader: Reader, search: SeekerSearch): Pro
     city ? eq(seekers.city, city) : undefined,
     past,
   );
-  const newest = sql`select ${columns}, search_text from seekers where ${inRange} ${newestFirst}`;
-  if (!hasWords) return firstOffered(newest);
+  const ranged = sql`select ${columns}, search_text from seekers where ${inRange}`;
+  if (!hasWords) return firstOffered(ranged);
 
   // A filter narrows the text index too, so that it pays off sooner.
   const probeRows = PROBE_ROWS / (discipline ? 2 : 1) / (city ? 4 : 1);
   const probed = await firstOffered(
-    sql`select ${columns} from (${newest} limit ${probeRows}) seekers where ${hasWords} ${newestFirst}`,
+    sql`select ${columns} from (${ranged} ${newestFirst} limit ${probeRows}) seekers where ${hasWords}`,
   );
   if (probed.length === count) return probed;
 
+  // `offset 0` fixes the order of work: the index, the sort, and the visibility rule only for the page.
   const keys = [...new Set([...words.flatMap(keysOfWord), ...facetKeysOf(search)])];
   return firstOffered(sql`
     select * from (
       select ${columns} from seekers
       where ${isListed} and search_keys @> ${sql.param(keys)}::int[] and ${hasWords} offset 0) seekers
-    where ${past ?? sql`true`} ${newestFirst}`);
+    where ${past ?? sql`true`} ${newestFirst} offset 0`);
 }
 
 export async function searchSeekers(
