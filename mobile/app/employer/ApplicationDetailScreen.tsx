@@ -11,8 +11,8 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
+import { ScorePill } from '@/components/ui/Score';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useApiQuery } from '@/lib/api/useApiQuery';
 import { useApplication } from '@/lib/features/applications/useApplication';
 import { formatSalary } from '@/lib/format/salary';
@@ -32,7 +32,8 @@ function Received({ application }: { application: ApplicationDetail }): ReactEle
           job={job}
           byline={t(`discipline.${job.discipline}`)}
           date={t('applications.appliedOn', { date: formatDate(createdAt) })}
-          badge={<ApplicationBadge state={state} side="employer" />}
+          badge={<ScorePill score={match.score} />}
+          mark={<ApplicationBadge state={state} side="employer" />}
         />
       </Card>
       {hasSalaryChanged(application, job) && (
@@ -48,11 +49,7 @@ function Received({ application }: { application: ApplicationDetail }): ReactEle
         expected={seeker}
         offered={job}
         expectedLabel={t('jobs.why.theirs')}
-      >
-        <Text variant="caption" tone="muted">
-          {t('applications.applicants.scoredThen')}
-        </Text>
-      </WhyThisScore>
+      />
     </>
   );
 }

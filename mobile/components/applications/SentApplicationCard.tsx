@@ -53,12 +53,8 @@ export function SentApplicationCard({
         job={job}
         byline={job.institution.name}
         date={t('applications.appliedOn', { date: formatDate(application.createdAt) })}
-        badge={
-          <>
-            {job.state === 'closed' && <Badge label={t('jobs.closed')} />}
-            <ApplicationBadge state={state} side="seeker" />
-          </>
-        }
+        badge={<ApplicationBadge state={state} side="seeker" />}
+        mark={job.state === 'closed' && <Badge label={t('jobs.closed')} />}
       />
       {hasSalaryChanged(application, job) && (
         <Notice

@@ -22,19 +22,16 @@ export function JobCard({ job, onPress }: JobCardProps): ReactElement {
   const isClosed = job.state === 'closed';
   const match = isClosed ? null : job.match;
   return (
-    <Card onPress={onPress} className="gap-2">
+    <Card onPress={onPress} className="gap-2.5">
       <JobHeadline
         job={job}
         byline={job.institution.name}
         date={job.publishedAt ? formatAgo(job.publishedAt) : undefined}
         badge={
-          <>
-            {job.application && (
-              <Badge tone="primary" icon="paper-plane" label={t('jobs.applied')} />
-            )}
-            {isClosed && <Badge label={t('jobs.closed')} />}
-            {match && <ScorePill score={match.score} />}
-          </>
+          isClosed ? <Badge label={t('jobs.closed')} /> : match && <ScorePill score={match.score} />
+        }
+        mark={
+          job.application && <Badge tone="primary" icon="paper-plane" label={t('jobs.applied')} />
         }
       />
       {match && <MatchReasons job={job} match={match} />}

@@ -14,10 +14,12 @@ interface JobHeadlineProps {
   badge?: ReactNode;
   /** Beside the salary. */
   date?: string;
+  /** Beside the byline. */
+  mark?: ReactNode;
 }
 
 /** The top of every card that stands for a job. */
-export function JobHeadline({ job, byline, badge, date }: JobHeadlineProps): ReactElement {
+export function JobHeadline({ job, byline, badge, date, mark }: JobHeadlineProps): ReactElement {
   const { t } = useTranslation();
   const isClosed = job.state === 'closed';
   return (
@@ -26,7 +28,7 @@ export function JobHeadline({ job, byline, badge, date }: JobHeadlineProps): Rea
         <Text variant="heading" tone={isClosed ? 'muted' : 'ink'} className="flex-1">
           {job.title}
         </Text>
-        <View className="max-w-[55%] flex-row flex-wrap justify-end gap-1 pt-0.5">{badge}</View>
+        <View className="max-w-[50%] pt-0.5">{badge}</View>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Salary range={job} faded={isClosed} />
@@ -36,9 +38,12 @@ export function JobHeadline({ job, byline, badge, date }: JobHeadlineProps): Rea
           </Text>
         ) : null}
       </View>
-      <Text tone="muted">
-        {[byline, formatCity(job.city), t(`jobType.${job.type}`)].join(' · ')}
-      </Text>
+      <View className="flex-row items-start gap-2">
+        <Text tone="muted" className="flex-1">
+          {[byline, formatCity(job.city), t(`jobType.${job.type}`)].join(' · ')}
+        </Text>
+        {mark}
+      </View>
     </View>
   );
 }

@@ -128,13 +128,9 @@ export function ManagedJobCard({ job }: { job: ManagedJob }): ReactElement {
         byline={t(`discipline.${job.discipline}`)}
         date={formatAgo(job.publishedAt ?? job.updatedAt)}
         badge={
-          <>
-            {job.takenDown && <Badge tone="danger" label={t('jobs.mine.takenDown')} />}
-            {unopened > 0 && (
-              <Badge tone="danger" label={t('jobs.mine.fresh', { count: unopened })} />
-            )}
-          </>
+          unopened > 0 && <Badge tone="danger" label={t('jobs.mine.fresh', { count: unopened })} />
         }
+        mark={job.takenDown && <Badge tone="danger" label={t('jobs.mine.takenDown')} />}
       />
       {!isDraft && <Hiring job={job} />}
     </ActionCard>

@@ -14,7 +14,7 @@ export const applications = subject({
     },
     unopened: 'New',
     status: {
-      sent: 'Sent. The employer has not opened it yet',
+      sent: 'Applied. The employer has not opened it yet',
       viewed: 'The employer has viewed your résumé',
       interview: 'The employer wants to interview you',
       hired: 'Congratulations, you are hired',
@@ -40,7 +40,6 @@ export const applications = subject({
       empty: 'No applicants yet',
       emptyHint: 'Short of time? A consultant can pick candidates for you.',
       appliedAt: 'Applied at {{pay}}, before the salary changed.',
-      scoredThen: 'Scored as on the day of applying.',
       report: 'Report this applicant',
       decide: 'Change state',
       move: {
@@ -95,7 +94,6 @@ export const applications = subject({
       empty: '还没有人投递',
       emptyHint: '没时间找人？可以请招聘顾问帮你筛选。',
       appliedAt: '对方投递时的薪资是 {{pay}}，之后有过调整。',
-      scoredThen: '按投递当天计分。',
       report: '举报该求职者',
       decide: '更改状态',
       move: {

@@ -14,7 +14,7 @@ export const jobs = subject({
     filters: {
       title: 'Filters',
       counted: 'Filters · {{count}}',
-      salary: 'Pays at least',
+      salary: 'Pay can reach',
       salaryFrom: '{{pay}}+',
       show: 'Show jobs',
       remove: 'Remove the filter {{name}}',
@@ -71,7 +71,7 @@ export const jobs = subject({
     why: {
       title: 'Why this score',
       part: { discipline: 'Discipline', city: 'City', salary: 'Salary', fresh: 'Recency' },
-      same: 'Both {{value}}',
+      same: 'The same: {{value}}',
       different: '{{offered}}, not {{expected}}',
       pay: {
         payInRange: 'The two ranges overlap',
@@ -79,7 +79,7 @@ export const jobs = subject({
         payBelow: 'The job pays less than the expected range',
       },
       fresh: 'Posted within 7 days',
-      old: 'Posted over 7 days before',
+      old: 'Posted over 7 days ago',
       yours: 'You expect',
       theirs: 'Applicant expects',
       offered: 'This job pays',
@@ -101,7 +101,8 @@ export const jobs = subject({
       sample: '{{kind}} · {{count}} institutions',
       country: 'Nationwide',
       widened: '{{city}} has too few such jobs, so this shows the whole country.',
-      method: 'Open jobs, by the middle of their ranges. Each institution counts once.',
+      method:
+        'Bars count institutions, each once, by the middle of its open jobs’ ranges. The grey line spans the quartiles, with a tick at the median.',
       chart: 'Institutions by pay, from {{from}} to {{to}}',
     },
     field: {
@@ -240,7 +241,7 @@ export const jobs = subject({
     why: {
       title: '匹配分析',
       part: { discipline: '专业', city: '城市', salary: '薪资', fresh: '发布时间' },
-      same: '都是{{value}}',
+      same: '一致：{{value}}',
       different: '职位是{{offered}}，期望是{{expected}}',
       pay: {
         payInRange: '与期望范围有重合',
@@ -270,7 +271,8 @@ export const jobs = subject({
       sample: '{{kind}} · {{count}} 家机构',
       country: '全国',
       widened: '{{city}}的同类职位太少，这里显示全国数据。',
-      method: '按在招职位薪资范围的中点统计，每家机构只计一次。',
+      method:
+        '柱高为机构数，按在招职位薪资的中点统计，每家只计一次。灰线为 25 至 75 分位，刻度为中位数。',
       chart: '各薪资段的机构数，从 {{from}} 到 {{to}}',
     },
     field: {
@@ -299,7 +301,7 @@ export const jobs = subject({
     },
     gate: {
       title: '暂时不能发布职位',
-      pending: '机构认证正在审核，通过前可以先存草稿。',
+      pending: '机构认证审核中，可以先存草稿。',
       rejected: '机构认证未通过，重新提交并通过后才能发布，草稿仍可保存。',
       suspended: '你的机构已被停用，职位不会对外显示。',
       view: '查看',

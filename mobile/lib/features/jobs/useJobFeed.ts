@@ -1,6 +1,6 @@
 import type { JobCard, JobFilters } from '@art-jobs/contract/jobs/schemas';
 import type { JobTab } from '@art-jobs/contract/jobs/states';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { usePagedQuery, type PagedQuery } from '@/lib/api/usePagedQuery';
 import { useDebounced } from '@/lib/useDebounced';
 import { useDraft } from '@/stores/drafts';
@@ -41,11 +41,6 @@ export function useJobFeed(): JobFeed {
   // The server scores by her expectations, so new ones make a new list.
   const { discipline, city, salaryMin, salaryMax } = useMe().seeker ?? {};
   const expectations = [discipline, city, salaryMin, salaryMax].join();
-  const scoredBy = useRef(expectations);
-  useEffect(() => {
-    if (scoredBy.current !== expectations) void jobs.refresh();
-    scoredBy.current = expectations;
-  }, [expectations, jobs]);
 
   return {
     jobs,
