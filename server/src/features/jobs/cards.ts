@@ -1,45 +1,10 @@
 import { activityLevel } from '@art-jobs/contract/jobs/activity';
 import { matchScore } from '@art-jobs/contract/jobs/match';
-import type { JobCard, Recruiter } from '@art-jobs/contract/jobs/schemas';
+import type { JobCard } from '@art-jobs/contract/jobs/schemas';
+import type { Discipline } from '@art-jobs/contract/vocabulary';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Platform } from '../../platform/platform';
-
-type StoredCard = Omit<JobCard, 'recruiter' | 'match' | 'own'> & {
-  recruiter: (Omit<Recruiter, 'lastActive'> & { lastActiveAt: string }) | null;
-  /** Taken down, or its institution is suspended. */
-  isWithheld: boolean;
-};
-
-const iso = (column: string): string =>
-  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-// Every list of jobs ends here, so it is one prepared statement. Each subselect is one lookup by key.
-const cardsQuery = {
-  name: 'job-cards',
-  text: `
-    select j.id, j.institution_id as "institutionId", j.posted_by as "postedBy", j.title,
-      j.discipline, j.type, j.city, j.salary_min as "salaryMin", j.salary_max as "salaryMax",
-      j.description, j.requirements, j.headcount, j.address, j.pay_note as "payNote", j.state,
-      ${iso('j.created_at')} as "createdAt", ${iso('j.updated_at')} as "updatedAt",
-      ${iso('j.published_at')} as "publishedAt",
-      json_build_object('id', i.id, 'name', i.name, 'city', i.city, 'disciplines', i.disciplines,
-        'verifyState', i.verify_state) as institution,
-      i.verify_state = 'approved' and i.suspended_at is null and i.dissolved_at is null as verified,
-      j.taken_down_at is not null or i.suspended_at is not null as "isWithheld",
-      (select json_build_object('displayName', u.display_name, 'title', m.title,
-          'lastActiveAt', u.last_active_at, 'replyRate', f.percent, 'replyMinutes', f.minutes)
-        from members m join users u on u.id = m.user_id left join reply_figures f on f.user_id = u.id
-        where m.user_id = j.posted_by and m.institution_id = i.id and u.suspended_at is null) as recruiter,
-      (select json_build_object('id', a.id, 'state', a.state) from applications a
-        where a.seeker_id = $2 and a.job_id = j.id) as application,
-      exists (select from saved_jobs s where s.seeker_id = $2 and s.job_id = j.id) as saved,
-      exists (select from blocks b where b.seeker_id = $2 and b.institution_id = i.id) as blocked
-    from unnest((select $1::uuid[])) with ordinality as wanted (id, place)
-      join jobs j on j.id = wanted.id
-      join institutions i on i.id = j.institution_id
-    where j.published_at is not null or (i.id = $3 and j.deleted_at is null)
-    order by wanted.place`,
-};
+import { cardsQuery, type CardRow } from './cardsQuery';
 
 /** What is left of a withheld job in a list that someone keeps, such as her applications. */
 const withheld = {
@@ -57,6 +22,56 @@ export interface CardReading {
   isWithheld: boolean;
 }
 
+const iso = (ms: number): string => new Date(ms).toISOString();
+
+function toCard(row: CardRow, viewer: Viewer | null, now: Date, scoredAt: Date): JobCard {
+  const card: JobCard = {
+    id: row.id,
+    institutionId: row.institution_id,
+    postedBy: row.posted_by,
+    title: row.title,
+    discipline: row.discipline,
+    type: row.type,
+    city: row.city,
+    salaryMin: row.salary_min,
+    salaryMax: row.salary_max,
+    description: row.description,
+    requirements: row.requirements,
+    headcount: row.headcount,
+    address: row.address,
+    payNote: row.pay_note,
+    state: row.state,
+    createdAt: iso(row.created_ms),
+    updatedAt: iso(row.updated_ms),
+    publishedAt: row.published_ms === null ? null : iso(row.published_ms),
+    institution: {
+      id: row.institution_id,
+      name: row.institution_name,
+      city: row.institution_city,
+      disciplines: row.institution_disciplines.split(' ') as Discipline[],
+      verifyState: row.verify_state,
+    },
+    verified: row.verified,
+    recruiter:
+      viewer && row.recruiter_name !== null
+        ? {
+            displayName: row.recruiter_name,
+            title: row.recruiter_title,
+            lastActive: activityLevel(new Date(row.last_active_ms), now),
+            replyRate: row.reply_rate,
+            replyMinutes: row.reply_minutes,
+          }
+        : null,
+    match: null,
+    application: row.application,
+    saved: row.saved,
+    blocked: row.blocked,
+    own: row.institution_id === viewer?.membership?.institutionId,
+  };
+  if (viewer?.seeker) card.match = matchScore(viewer.seeker, card, scoredAt);
+  return card;
+}
+
 export async function readCardsWithStanding(
   { pool, clock }: Platform,
   viewer: Viewer | null,
@@ -64,24 +79,13 @@ export async function readCardsWithStanding(
   scoredAt = clock.now(),
 ): Promise<CardReading[]> {
   if (ids.length === 0) return [];
-  const ownInstitutionId = viewer?.membership?.institutionId;
-  const values = [ids, viewer?.userId, ownInstitutionId];
-  const { rows } = await pool.query<StoredCard>({ ...cardsQuery, values });
+  const values = [ids, viewer?.userId, viewer?.membership?.institutionId];
+  const { rows } = await pool.query<CardRow>({ ...cardsQuery, values });
   const now = clock.now();
-
-  function describe({ lastActiveAt, ...facts }: NonNullable<StoredCard['recruiter']>): Recruiter {
-    return { ...facts, lastActive: activityLevel(new Date(lastActiveAt), now) };
-  }
-
-  return rows.map(({ isWithheld, ...stored }) => {
-    const card = Object.assign(stored, {
-      recruiter: viewer && stored.recruiter && describe(stored.recruiter),
-      match: viewer?.seeker ? matchScore(viewer.seeker, stored, scoredAt) : null,
-      own: stored.institutionId === ownInstitutionId,
-    });
-    return isWithheld && !card.own && viewer?.role !== 'admin'
-      ? { card: { ...card, ...withheld }, isWithheld: true }
-      : { card, isWithheld: false };
+  return rows.map((row) => {
+    const card = toCard(row, viewer, now, scoredAt);
+    const isWithheld = row.moderated && !card.own && viewer?.role !== 'admin';
+    return { card: isWithheld ? { ...card, ...withheld } : card, isWithheld };
   });
 }
 

@@ -3,10 +3,14 @@ import type { Queryable } from '../../platform/database/database';
 import { isVerifiedInstitution, lockInstitution } from '../institutions/standing';
 import { institutions } from '../institutions/tables';
 import { retally, type PaidListing } from './payTallies';
-import { facetKey, keysOfText, searchTextOf } from './searchKeys';
+import { facetKey, keysOfText, keysWithin, searchTextOf } from './searchKeys';
 import { jobs, listings, type JobRow } from './tables';
 
-function listingOf(job: JobRow, institutionName: string): typeof listings.$inferSelect {
+type Listing = typeof listings.$inferSelect;
+type Listable = PaidListing &
+  Pick<JobRow, 'id' | 'institutionId' | 'title' | 'description' | 'publishedAt'>;
+
+export function listingOf(job: Listable, institutionName: string): Listing {
   const { institutionId, discipline, type, city, salaryMin, salaryMax } = job;
   const publishedAt = job.publishedAt!;
   const searchText = searchTextOf([job.title, institutionName, job.description]);
@@ -20,13 +24,12 @@ function listingOf(job: JobRow, institutionName: string): typeof listings.$infer
     type,
     city,
     searchText,
-    searchKeys: [
-      facetKey.discipline(discipline),
+    searchKeys: keysWithin(discipline, [
       facetKey.type(type),
       facetKey.city(city),
       facetKey.day(publishedAt),
       ...keysOfText(searchText),
-    ],
+    ]),
   };
 }
 

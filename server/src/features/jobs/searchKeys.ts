@@ -24,6 +24,15 @@ export const facetKey = {
   day: (time: string): number => pair(4, Math.floor(Date.parse(time) / DAY_MS) & 0xffff),
 };
 
+/**
+ * Gives each discipline keys of its own, so that a dancer's search never reads through the music
+ * jobs. Two keys that collide only cost a recheck.
+ */
+export function keysWithin(discipline: Discipline, keys: number[]): number[] {
+  const salt = Math.imul(disciplines.indexOf(discipline), 0x9e3779b9);
+  return [...new Set(keys)].map((key) => key ^ salt);
+}
+
 export function dayKeys(from: string, until: string): number[] {
   const first = facetKey.day(from);
   return Array.from({ length: facetKey.day(until) - first + 1 }, (_, day) => first + day);

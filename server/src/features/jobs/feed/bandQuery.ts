@@ -3,7 +3,7 @@ import { limits } from '@art-jobs/contract/limits';
 import { searchWords } from '@art-jobs/contract/typed';
 import { disciplines, jobTypes } from '@art-jobs/contract/vocabulary';
 import type { QueryConfig } from 'pg';
-import { dayKeys, facetKey, keysOfWord } from '../searchKeys';
+import { dayKeys, facetKey, keysOfWord, keysWithin } from '../searchKeys';
 import type { Band } from './bands';
 import { salaryPointsSql } from './scoreSql';
 import { plannedStatement, preparedStatement, type Bind } from './statement';
@@ -18,11 +18,14 @@ export interface Demand {
   probeRows: number;
 }
 
+/** When nothing fits in this first share of its rows, the probe gives up at once. */
+const GLANCE = 1 / 16;
+
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 type Place = Omit<Rank, 'score'>;
-type Conditions = (string | false | undefined)[];
+type Conditions = (string | false | null | undefined)[];
 
 const all = (conditions: Conditions): string => conditions.filter(Boolean).join(' and ') || 'true';
 const oneOf = (values: readonly string[]): string => `any('{${values.join()}}'::text[])`;
@@ -40,17 +43,18 @@ function startOf({ now, after }: Walk, band: Band, score: number | null): Place 
 }
 
 function searchCondition({ now, filters }: Walk, band: Band, words: string[], bind: Bind): string {
-  const keys = [
-    ...words.flatMap(keysOfWord),
-    band.discipline.is && facetKey.discipline(band.discipline.is),
-    band.city.is && facetKey.city(band.city.is),
-    filters.type && facetKey.type(filters.type),
-  ].filter(Boolean);
-  const freshDays = band.isFresh && dayKeys(freshSince(now), now.toISOString());
-  return all([
-    `search_keys @> ${bind([...new Set(keys)], 'int[]')}`,
-    freshDays && `search_keys && ${bind(freshDays, 'int[]')}`,
-  ]);
+  const keys = words.flatMap(keysOfWord);
+  if (band.city.is) keys.push(facetKey.city(band.city.is));
+  if (filters.type) keys.push(facetKey.type(filters.type));
+  const freshDays = band.isFresh ? dayKeys(freshSince(now), now.toISOString()) : null;
+  const { is, isNot } = band.discipline;
+  const choices = (is ? [is] : disciplines.filter((each) => each !== isNot)).map((discipline) =>
+    all([
+      `search_keys @> ${bind(keysWithin(discipline, keys), 'int[]')}`,
+      freshDays && `search_keys && ${bind(keysWithin(discipline, freshDays), 'int[]')}`,
+    ]),
+  );
+  return `(${choices.join(' or ')})`;
 }
 
 function writeBandQuery(walk: Walk, band: Band, demand: Demand, bind: Bind): string {
@@ -66,11 +70,13 @@ function writeBandQuery(walk: Walk, band: Band, demand: Demand, bind: Bind): str
   const score =
     pay === 'overlaps' ? `(${bind(band.base, 'int')} + ${salaryPointsSql(min!, max!)})` : top;
 
-  const inIndexRange = all([
+  const inScope = all([
     discipline.is && `discipline = ${bind(discipline.is, 'text')}`,
     city.is && `city = ${bind(city.is, 'text')}`,
-    band.isFresh && `published_at >= ${bind(freshSince(now), 'timestamptz')}`,
   ]);
+  const isRecent = band.isFresh && `published_at >= ${bind(freshSince(now), 'timestamptz')}`;
+  const inTime = (forScore: number | null): string =>
+    all([isRecent, before(startOf(walk, band, forScore))]);
   const fits = all([
     discipline.isNot && `discipline <> ${bind(discipline.isNot, 'text')}`,
     city.isNot && `city <> ${bind(city.isNot, 'text')}`,
@@ -87,7 +93,6 @@ function writeBandQuery(walk: Walk, band: Band, demand: Demand, bind: Bind): str
     pay === 'overlaps' && `salary_max <= ${limits.salary.spread} * ${max}`,
     words.length > 0 && searchCondition(walk, band, words, bind),
   ]);
-  const sweptScore = demand.top === demand.bottom ? demand.top : null;
   const cursor = after ?? { score: demand.top + 1, publishedAt: now.toISOString(), id: LAST_ID };
   const isInDemand = all([
     pay === 'overlaps' && `${score} >= ${bind(demand.bottom, 'int')}`,
@@ -96,21 +101,25 @@ function writeBandQuery(walk: Walk, band: Band, demand: Demand, bind: Bind): str
         ${bind(cursor.publishedAt, 'timestamptz')}, ${bind(cursor.id, 'uuid')})`,
   ]);
 
+  const probeTime = inTime(demand.top);
+  const newest = (rows: number): string => `(
+    select * from listings where ${inScope} and ${probeTime}
+    order by published_at desc, job_id desc limit ${rows}) newest`;
+  // `offset 0` keeps the planner from scanning by time again, where that could mean the whole band.
+  const fence = words.length > 0 || (pay === 'overlaps' && !band.isFresh) ? 'offset 0' : '';
+
   return `
     with probed as materialized (
-      select ${top} as score, published_at, job_id
-      from (
-        select * from listings
-        where ${inIndexRange} and ${before(startOf(walk, band, demand.top))}
-        order by published_at desc, job_id desc limit ${demand.probeRows}) newest
-      where ${fits} and ${score} = ${top}
+      select ${top} as score, published_at, job_id from ${newest(demand.probeRows)}
+      where exists (select from ${newest(Math.ceil(demand.probeRows * GLANCE))} where ${fits})
+        and ${fits} and ${score} = ${top}
       order by published_at desc, job_id desc limit ${count})
     select * from probed where (select count(*) from probed) = ${count}
     union all (
-      select ${score} as score, published_at, job_id from listings
+      select ${score} as score, published_at, job_id
+      from (select * from listings where ${inScope} and ${fits} and ${reachesIndex} ${fence}) fitting
       where (select count(*) from probed) < ${count}
-        and ${inIndexRange} and ${before(startOf(walk, band, sweptScore))}
-        and ${fits} and ${reachesIndex} and ${isInDemand}
+        and ${inTime(demand.top === demand.bottom ? demand.top : null)} and ${isInDemand}
       order by ${pay === 'overlaps' ? '1 desc,' : ''} published_at desc, job_id desc limit ${count})`;
 }
 
