@@ -4,17 +4,18 @@ import type { TextInput, TextInputProps } from 'react-native';
 /** Safari ends a composition before the Enter that confirmed it, and marks that key with this code. */
 const INPUT_METHOD_KEY = 229;
 
+function fitHeight(field: HTMLElement): void {
+  field.style.height = '0';
+  field.style.height = `${field.scrollHeight}px`;
+}
+
 /** Grows the field with its text. Enter sends, unless it confirms an input method's candidate. */
 export function useComposerInput(
   input: RefObject<TextInput | null>,
   text: string,
   send: () => void,
 ): TextInputProps {
-  useLayoutEffect(() => {
-    const field = input.current as unknown as HTMLTextAreaElement;
-    field.style.height = '0';
-    field.style.height = `${field.scrollHeight}px`;
-  }, [input, text]);
+  useLayoutEffect(() => fitHeight(input.current as unknown as HTMLElement), [input, text]);
 
   return {
     enterKeyHint: 'send',

@@ -17,6 +17,14 @@ interface MessageRowProps {
   closed: boolean;
 }
 
+function Day({ time }: { time: number }): ReactElement {
+  return (
+    <Text variant="tag" tone="muted" className="pb-3 pt-2 text-center">
+      {formatDay(new Date(time))}
+    </Text>
+  );
+}
+
 function MessageRowView({ row, closed }: MessageRowProps): ReactElement {
   const { t } = useTranslation();
   const client = useChatClient();
@@ -25,20 +33,7 @@ function MessageRowView({ row, closed }: MessageRowProps): ReactElement {
 
   return (
     <View testID="message" className="px-3">
-      {row.startsDay && (
-        <Text variant="tag" tone="muted" className="pb-3 pt-2 text-center">
-          {formatDay(new Date(row.time))}
-        </Text>
-      )}
-      {row.startsUnread && (
-        <View className="flex-row items-center gap-3 pb-3 pt-1">
-          <View className="h-px flex-1 bg-primary-tint" />
-          <Text variant="tag" tone="link">
-            {t('chat.thread.firstUnread')}
-          </Text>
-          <View className="h-px flex-1 bg-primary-tint" />
-        </View>
-      )}
+      {row.isFirst && <Day time={row.time} />}
       {notice ? (
         <View className="mb-3 mt-1 self-center rounded-full bg-sunken px-3 py-1">
           <Text variant="caption" tone="muted" className="text-center">
@@ -49,6 +44,16 @@ function MessageRowView({ row, closed }: MessageRowProps): ReactElement {
         <View className={clsx('pb-1', isMine ? 'items-end' : 'items-start')}>
           <MessageBody row={row} closed={closed} onMenu={() => openMessageMenu(client, row)} />
           {row.endsRun && <MessageStatus row={row} />}
+        </View>
+      )}
+      {row.nextDay !== undefined && <Day time={row.nextDay} />}
+      {row.precedesUnread && (
+        <View className="flex-row items-center gap-3 pb-3 pt-1">
+          <View className="h-px flex-1 bg-primary-tint" />
+          <Text variant="tag" tone="link">
+            {t('chat.thread.firstUnread')}
+          </Text>
+          <View className="h-px flex-1 bg-primary-tint" />
         </View>
       )}
     </View>

@@ -16,8 +16,12 @@ export interface Row {
   time: number;
   /** Only for the own messages. */
   delivery?: Delivery;
-  startsDay: boolean;
-  startsUnread: boolean;
+  /** The first of the whole conversation, which has its day above it. */
+  isFirst: boolean;
+  // Dividers hang under the earlier row, so that loading older ones changes no row in view.
+  /** The time of the next row, if that starts a day. */
+  nextDay?: number;
+  precedesUnread: boolean;
   /** The last of a run of bubbles from one side has the tail, the time and the mark. */
   endsRun: boolean;
 }
@@ -55,8 +59,9 @@ export function buildRows(input: RowInput): Row[] {
       key: isStored(source) && !isMine ? source.id : source.clientId,
       time: isStored(source) ? Date.parse(source.sentAt) : source.queuedAt,
       delivery: isMine ? deliveryOf(source, peerReadSeq) : undefined,
-      startsDay: false,
-      startsUnread: false,
+      isFirst: false,
+      nextDay: undefined,
+      precedesUnread: false,
       endsRun: true,
     };
   };
@@ -76,10 +81,12 @@ export function buildRows(input: RowInput): Row[] {
         !isMine && seq > unreadAfter.readSeq && seq <= unreadAfter.lastSeq,
     );
   rows.forEach((row, index) => {
-    const previous = rows[index - 1];
-    row.startsDay = !previous || (row.time > previous.time && !isSameDay(previous.time, row.time));
-    row.startsUnread = row === firstUnread && previous !== undefined;
-    if (previous) previous.endsRun = !continuesRun(previous, row);
+    const next = rows[index + 1];
+    row.isFirst = index === 0 && (messages[0]?.seq ?? 1) === 1;
+    if (!next) return;
+    if (next.time > row.time && !isSameDay(row.time, next.time)) row.nextDay = next.time;
+    row.precedesUnread = next === firstUnread;
+    row.endsRun = !continuesRun(row, next);
   });
   return rows;
 }
@@ -91,8 +98,8 @@ function continuesRun(previous: Row, row: Row): boolean {
     row.delivery !== 'waiting' &&
     row.delivery !== 'refused' &&
     row.time - previous.time < RUN_GAP_MS &&
-    !row.startsDay &&
-    !row.startsUnread &&
+    !previous.nextDay &&
+    !previous.precedesUnread &&
     !isNotice(row.source)
   );
 }
