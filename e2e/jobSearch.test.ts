@@ -208,6 +208,14 @@ test('scrolling through 1,000 jobs keeps a bounded number of cards mounted', asy
     mostMounted = Math.max(mostMounted, await cards.count());
     expect(await page.getByText('Teacher #1000.').count()).toBe(1);
   }).toPass({ intervals: [100], timeout: 50_000 });
+
+  // Behind an opened job the list keeps its size and its place.
+  const last = button(page, /Teacher #1000/);
+  await last.click();
+  await expect(shown(page, 'Job details')).toBeVisible();
+  mostMounted = Math.max(mostMounted, await cards.count());
+  await button(page, 'Back').click();
+  await expect(last).toBeInViewport();
   expect(mostMounted).toBeGreaterThan(2);
   expect(mostMounted).toBeLessThan(40);
 });

@@ -11,7 +11,7 @@ import type { ScreenProps } from '../routes';
 
 export function JobFormScreen({ route, navigation }: ScreenProps<'JobForm'>): ReactElement {
   const { t } = useTranslation();
-  const { membership, role } = useMe();
+  const { membership } = useMe();
   const { jobId, copyOf } = route.params ?? {};
   const id = jobId ?? copyOf ?? '';
   const job = useApiQuery(
@@ -30,7 +30,7 @@ export function JobFormScreen({ route, navigation }: ScreenProps<'JobForm'>): Re
         institution={membership.institution}
         source={source}
         isCopy={!jobId && id !== ''}
-        onSaved={() => (jobId || role !== 'employer' ? navigation.goBack() : openTab('MyJobs'))}
+        onSaved={() => (jobId && navigation.canGoBack() ? navigation.goBack() : openTab('MyJobs'))}
       />
     );
   }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { employer } from '@/testing/accounts';
 import { application, managedJob, onePage } from '@/testing/jobs';
 import { portfolio } from '@/testing/portfolios';
@@ -82,6 +83,17 @@ test('Publish leads to the step with a wrong field, and then sends figures as nu
       },
     },
   ]);
+});
+
+test('Back returns to the previous step, by the header or by Android’s button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await renderScreen(JobFormScreen, { me: employer });
+  await type('Job title', 'Piano teacher');
+  await press('Next');
+  await screen.findByLabelText('Min salary');
+  if (Platform.OS === 'android') act(() => void listen.mock.lastCall[1]());
+  else await press('Back');
+  expect(await screen.findByLabelText('Job title')).toHaveDisplayValue('Piano teacher');
 });
 
 test('editing a closed job leaves it closed', async () => {

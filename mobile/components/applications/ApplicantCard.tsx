@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '@/app/navigation/navigationRef';
 import { ActionCard } from '@/components/jobs/ActionCard';
 import { SeekerSummary } from '@/components/seekers/SeekerCard';
-import { ScoreBar, ScorePill } from '@/components/ui/Score';
+import { ScorePill } from '@/components/ui/Score';
 import { Text } from '@/components/ui/Text';
 import { formatAgo } from '@/lib/format/time';
 import { ApplicationBadge } from './ApplicationBadge';
@@ -26,12 +26,11 @@ export function ApplicantCard({ application }: { application: Applicant }): Reac
       }
     >
       <SeekerSummary seeker={seeker} badge={<ScorePill score={match.score} />} />
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <ApplicationBadge state={state} side="employer" />
         <Text variant="caption" tone="muted">
           {formatAgo(createdAt)}
         </Text>
-        <ScoreBar score={match.score} className="min-w-36 flex-1" />
       </View>
     </ActionCard>
   );

@@ -22,7 +22,7 @@ export function JobCard({ job, onPress }: JobCardProps): ReactElement {
   const isClosed = job.state === 'closed';
   const match = isClosed ? null : job.match;
   return (
-    <Card onPress={onPress} className="gap-2.5">
+    <Card onPress={onPress} className="gap-2">
       <JobHeadline
         job={job}
         byline={job.institution.name}

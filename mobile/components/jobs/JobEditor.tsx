@@ -6,6 +6,7 @@ import { Steps } from '@/components/ui/Steps';
 import { usePublishObstacle } from '@/lib/features/jobs/publishGate';
 import { jobFormSteps, useJobForm, type JobFormOptions } from '@/lib/features/jobs/useJobForm';
 import { useTranslation } from '@/lib/i18n';
+import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 import { DetailsStep, PayStep, PreviewStep, RoleStep } from './JobFormSteps';
 import { PublishGateNotice } from './PublishGateNotice';
 
@@ -15,6 +16,7 @@ const stepViews = { role: RoleStep, pay: PayStep, details: DetailsStep, preview:
 export function JobEditor({ title, ...options }: JobFormOptions & { title: string }): ReactElement {
   const { t } = useTranslation();
   const { form, step, next, back, save, saving, isPublished } = useJobForm(options);
+  useHardwareBack(back);
   const isGated = usePublishObstacle() !== undefined && !isPublished;
   const StepView = stepViews[step];
   const isLast = step === 'preview';

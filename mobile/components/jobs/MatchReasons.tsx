@@ -28,13 +28,15 @@ export function MatchReasons({
   const { seeker } = useMe();
   if (!seeker) return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-1 gap-y-1.5">
-      {matchReasons(match, seeker, job)
-        .filter((reason) => reason !== 'fresh')
-        .map((reason) => (
-          <Badge key={reason} label={t(`jobs.reason.${reason}`)} {...looks[reason]} />
-        ))}
-      <ScoreBar score={match.score} className="ml-1 grow" />
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap gap-1">
+        {matchReasons(match, seeker, job)
+          .filter((reason) => reason !== 'fresh')
+          .map((reason) => (
+            <Badge key={reason} label={t(`jobs.reason.${reason}`)} {...looks[reason]} />
+          ))}
+      </View>
+      <ScoreBar score={match.score} />
     </View>
   );
 }

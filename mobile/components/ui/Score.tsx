@@ -36,7 +36,7 @@ export function ScoreBar({ score, className }: ScoreProps): ReactElement {
   const { name, tone, bar } = scoreLevel(score);
   return (
     <View className={clsx('flex-row items-center gap-2', className)}>
-      <View className="h-1 w-8 grow overflow-hidden rounded-full bg-line">
+      <View className="h-1 flex-1 overflow-hidden rounded-full bg-line">
         <View className={clsx('h-full rounded-full', bar)} style={{ width: `${score}%` }} />
       </View>
       <Text variant="tag" tone={tones[tone].text}>
