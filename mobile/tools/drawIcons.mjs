@@ -1,4 +1,5 @@
 // Redraws the PNG files in assets/ from mark.svg. Run it in mobile/ after changing the mark.
+import { Buffer } from 'node:buffer';
 import sharp from 'sharp';
 
 const BLUE = '#2563EB';

@@ -43,8 +43,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                 navigation.navigate(name);
               }}
-              className="min-h-14 grow basis-0 items-center justify-center gap-0.5 pb-1.5 pt-2 active:opacity-60 web:min-w-fit"
+              className="min-h-14 grow basis-0 flex-col-reverse items-center justify-center gap-0.5 pb-1.5 pt-2 active:opacity-60 web:min-w-fit"
             >
+              {/* The label comes first, so that the count reads after it. */}
+              <Text
+                variant={selected ? 'tag' : 'caption'}
+                tone={selected ? 'link' : 'muted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {label}
+              </Text>
               <View>
                 <Icon
                   name={icons[name][selected ? 0 : 1]}
@@ -55,14 +64,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   <CountBadge count={count} />
                 </View>
               </View>
-              <Text
-                variant={selected ? 'tag' : 'caption'}
-                tone={selected ? 'link' : 'muted'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {label}
-              </Text>
             </Pressable>
           );
         })}

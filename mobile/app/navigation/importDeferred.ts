@@ -1,4 +1,4 @@
 export async function importDeferred(): Promise<typeof import('../deferred')> {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- a phone has one bundle
+  // A phone has one bundle; this only puts off running the code.
   return require('../deferred');
 }

@@ -1,8 +1,7 @@
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { mediaUrl } from '@/lib/api/address';
+import { View } from 'react-native';
+import { Picture } from '@/components/media/Picture';
 import { Text } from './Text';
 import { tones } from './tones';
 
@@ -34,9 +33,7 @@ export function Avatar({ name, url, size = 44, shape = 'round' }: AvatarProps): 
       >
         {initial.toUpperCase()}
       </Text>
-      {url ? (
-        <Image source={mediaUrl(url)} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />
-      ) : null}
+      {url ? <Picture url={url} /> : null}
     </View>
   );
 }

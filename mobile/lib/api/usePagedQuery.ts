@@ -90,7 +90,10 @@ export function usePagedQuery<Key extends PagedRoute>(
     async refresh() {
       // Only the first page is fetched again, and the loaded ones stay until it has come.
       await queryClient.cancelQueries({ queryKey, exact: true });
-      await queryClient.prefetchInfiniteQuery({ ...definition, pages: 1, staleTime: 0 });
+      // A failure shows through `error`.
+      await queryClient
+        .infiniteQuery({ ...definition, pages: 1, staleTime: 0 })
+        .catch(() => undefined);
     },
   };
 }

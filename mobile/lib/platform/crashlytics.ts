@@ -10,7 +10,7 @@ function withoutMessage(error: unknown): Error {
 /** Crashlytics, in a build that has Firebase's config files. It knows an install by a random id. */
 export function openCrashlytics(): CrashReporter | undefined {
   if (!Constants.expoConfig?.extra?.crashlytics) return undefined;
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws where it is not linked
+  // Loaded late, since it throws where it is not linked.
   const sdk: typeof import('@react-native-firebase/crashlytics') = require('@react-native-firebase/crashlytics');
   const crashlytics = sdk.getCrashlytics();
 

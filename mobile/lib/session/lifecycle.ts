@@ -1,6 +1,7 @@
 import type { Profile, Session } from '@art-jobs/contract/accounts/schemas';
 import { persistCache } from '@/lib/api/persistedCache';
 import { queryClient } from '@/lib/api/queryClient';
+import { eraseKeptFiles } from '@/lib/platform/keptFiles';
 import { deviceStorage, eraseAccountStorage, openAccountStorage } from '@/lib/platform/storage';
 import { forgetDrafts, loadDrafts } from '@/stores/drafts';
 import { currentUserId, useSession } from '@/stores/session';
@@ -64,5 +65,5 @@ export async function eraseSession(): Promise<void> {
   const userId = currentUserId();
   if (!userId) return;
   await Promise.all([deviceStorage.remove(SESSION_NAME), leaveAccount()]);
-  await eraseAccountStorage(userId);
+  await Promise.all([eraseAccountStorage(userId), eraseKeptFiles(userId)]);
 }
