@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Session } from '@art-jobs/contract/accounts/schemas';
 import type { RouteInput, RouteOutput } from '@art-jobs/contract/api';
 import type { Role, VerifyState } from '@art-jobs/contract/vocabulary';
-import { decodeJwt } from 'jose';
+import jwt from 'jsonwebtoken';
 import sharp from 'sharp';
 import { hashPassword } from '../features/accounts/passwords';
 import { refreshSession, startSession } from '../features/accounts/sessions';
@@ -61,7 +61,7 @@ export function createFixtures(platform: Platform, url: string): Fixtures {
       let session = await startSession(platform, user);
       // Stays signed in when a test moves the clock, as the app would.
       const client = createTestClient(url, async () => {
-        const { exp = 0 } = decodeJwt(session.accessToken);
+        const { exp = 0 } = jwt.decode(session.accessToken, { json: true })!;
         if (exp * 1000 <= platform.clock.now().getTime()) {
           session = await refreshSession(platform, session.refreshToken).catch(() => session);
         }

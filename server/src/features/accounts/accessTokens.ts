@@ -1,47 +1,31 @@
-import { webcrypto } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import jwt from 'jsonwebtoken';
 import type { Platform } from '../../platform/platform';
+
+type Signer = Pick<Platform, 'secret' | 'clock'>;
 
 const LIFETIME_SECONDS = 15 * 60;
 
-// Importing the key costs more than checking a token with it.
-const keys = new WeakMap<Uint8Array, Promise<webcrypto.CryptoKey>>();
-
-function keyOf(secret: Uint8Array): Promise<webcrypto.CryptoKey> {
-  const key =
-    keys.get(secret) ??
-    webcrypto.subtle.importKey('raw', secret, { name: 'HMAC', hash: 'SHA-256' }, false, [
-      'sign',
-      'verify',
-    ]);
-  keys.set(secret, key);
-  return key;
-}
-
-export async function issueAccessToken(
-  { secret, clock }: Pick<Platform, 'secret' | 'clock'>,
+export function issueAccessToken(
+  { secret, clock }: Signer,
   userId: string,
   sessionId: string,
-): Promise<string> {
-  const now = Math.floor(clock.now().getTime() / 1000);
-  return new SignJWT({ sid: sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(userId)
-    .setIssuedAt(now)
-    .setExpirationTime(now + LIFETIME_SECONDS)
-    .sign(await keyOf(secret));
+): string {
+  const claims = { sub: userId, sid: sessionId, iat: getUnixTime(clock.now()) };
+  return jwt.sign(claims, createSecretKey(secret), { expiresIn: LIFETIME_SECONDS });
 }
 
 /** Null for a token that is forged, malformed or expired. */
-export async function sessionIdOf(
-  { secret, clock }: Platform,
-  token: string,
-): Promise<string | null> {
-  return jwtVerify<{ sid: string }>(token, await keyOf(secret), {
-    algorithms: ['HS256'],
-    currentDate: clock.now(),
-  }).then(
-    ({ payload }) => payload.sid,
-    () => null,
-  );
+export function sessionIdOf({ secret, clock }: Signer, token: string): string | null {
+  try {
+    const clockTimestamp = getUnixTime(clock.now());
+    const claims = jwt.verify(token, createSecretKey(secret), {
+      algorithms: ['HS256'],
+      clockTimestamp,
+    });
+    return (claims as { sid: string }).sid;
+  } catch {
+    return null;
+  }
 }

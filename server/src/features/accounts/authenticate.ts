@@ -43,7 +43,7 @@ export async function viewerOfSession(
 
 export function createAuthenticator(platform: Platform): Authenticate {
   return async (accessToken) => {
-    const sessionId = await sessionIdOf(platform, accessToken);
+    const sessionId = sessionIdOf(platform, accessToken);
     const viewer = sessionId && (await viewerOfSession(platform, sessionId));
     if (!viewer) throw new ApiError('unauthenticated');
     return viewer;

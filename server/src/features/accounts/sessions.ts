@@ -29,7 +29,7 @@ async function describeSession(
     'unauthenticated',
   );
   return {
-    accessToken: await issueAccessToken(platform, viewer.userId, viewer.sessionId),
+    accessToken: issueAccessToken(platform, viewer.userId, viewer.sessionId),
     refreshToken,
     profile: await readProfile(platform, viewer),
   };
