@@ -31,4 +31,4 @@ export const footerSchema = z.object({
 });
 export type Footer = z.infer<typeof footerSchema>;
 
-export type Progress = (step: string, count: number) => void;
+export type Progress = (step: string, count: number) => unknown;

@@ -63,7 +63,7 @@ async function addMedia(client: pg.ClientBase, job: Job, round: number): Promise
   let isComplete = true;
   for await (const keys of readMediaKeys(client)) {
     for (const key of keys) {
-      job.progress('Copying media', job.copied.size);
+      await job.progress('Copying media', job.copied.size);
       try {
         if (!job.copied.has(key)) {
           await pipeline(await job.storage.read(key), createWriteStream(job.stagingFile));

@@ -102,18 +102,19 @@ export async function startRedis(): Promise<Service> {
 
 export interface S3Service extends Service {
   createBucket(): Promise<S3Config>;
+  /** Takes away or gives back the right to write. It applies a moment later. */
+  setWritable(isWritable: boolean): Promise<void>;
 }
 
 /** SeaweedFS. */
 export async function startS3(): Promise<S3Service> {
   const dir = await scratchDir('s3');
   const keys = { accessKey: 'test-key', secretKey: randomBytes(16).toString('hex') };
-  const identity = {
-    name: 'test',
-    credentials: [keys],
-    actions: ['Admin', 'Read', 'Write', 'List'],
-  };
-  await writeFile(join(dir, 's3.json'), JSON.stringify({ identities: [identity] }));
+  async function allow(actions: string[]): Promise<void> {
+    const identity = { name: 'test', credentials: [keys], actions };
+    await writeFile(join(dir, 's3.json'), JSON.stringify({ identities: [identity] }));
+  }
+  await allow(['Admin']);
 
   const port = await freePort();
   const args = [
@@ -156,7 +157,15 @@ export async function startS3(): Promise<S3Service> {
   }
 
   const launch = (): Child => startChild(program('weed'), args, { cwd: dir });
-  return { ...(await startService({ url, dir, launch, isReady: createBucket })), createBucket };
+  const service = await startService({ url, dir, launch, isReady: createBucket });
+  return {
+    ...service,
+    createBucket,
+    async setWritable(isWritable) {
+      await allow(isWritable ? ['Admin'] : ['Read', 'List']);
+      process.kill(service.pid(), 'SIGHUP');
+    },
+  };
 }
 
 export function s3Settings(config: S3Config): Record<string, string> {
