@@ -3,10 +3,10 @@ import sharp from 'sharp';
 import { test } from 'vitest';
 import { expect, setUpWebApp } from './support';
 import { expectAccessible } from './support/access';
+import { button } from './support/locators';
 
 const app = setUpWebApp();
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tile = (page, number) =>
   page.getByRole('button', { name: new RegExp(`^(Image|Video) ${number}`) });
 

@@ -1,10 +1,9 @@
 import { test } from 'vitest';
 import { expect, setUpWebApp } from './support';
 import { expectAccessible } from './support/access';
+import { button } from './support/locators';
 
 const app = setUpWebApp();
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('once she blocks an institution, its members lose her from candidates, search and her link', async () => {
   const employer = await app.server.employer({ name: '锦江音乐学校' });

@@ -76,8 +76,10 @@ async function readTier(db: Queryable, wanted: Wanted, tier: Tier): Promise<Pros
   return rows;
 }
 
-/** The best matches, and among equals the last updated. Its cost does not grow with the number of seekers. */
-export async function pickCandidates(db: Queryable, wanted: Wanted): Promise<string[]> {
+/** The best matches, and among equals the last updated. Call it in a transaction. */
+export async function pickCandidates(tx: Queryable, wanted: Wanted): Promise<string[]> {
+  // PostgreSQL overrates these statements and compiles them, which takes far longer than running them.
+  await tx.execute(sql`set local jit = off`);
   const prospects = new Map<string, Prospect & { score: number }>();
   const best = () =>
     [...prospects.values()]
@@ -86,7 +88,7 @@ export async function pickCandidates(db: Queryable, wanted: Wanted): Promise<str
 
   for (const tier of tiers) {
     if ((best()[wanted.count - 1]?.score ?? 0) >= ceilingOf(tier)) break;
-    for (const prospect of await readTier(db, wanted, tier)) {
+    for (const prospect of await readTier(tx, wanted, tier)) {
       const score = bestFit(prospect, wanted.offers, wanted.now)?.match.score ?? 0;
       prospects.set(prospect.id, { ...prospect, score });
     }
