@@ -1,11 +1,15 @@
 import type { JobFilters } from '@art-jobs/contract/jobs/schemas';
 import type { Expectations } from '../../../platform/http/viewer';
 
-/** A listing's place in a feed. Feeds fall by score, then time, then id. */
-export interface Rank {
-  score: number;
+/** A listing's place in time. */
+export interface Place {
   publishedAt: string;
   id: string;
+}
+
+/** Feeds fall by score, then time, then id. */
+export interface Rank extends Place {
+  score: number;
 }
 
 /** One step through a feed. */
@@ -25,7 +29,7 @@ function descending<Value>(a: Value, b: Value): number {
   return Number(a < b) - Number(a > b);
 }
 
-export function byTime(a: Omit<Rank, 'score'>, b: Omit<Rank, 'score'>): number {
+export function byTime(a: Place, b: Place): number {
   return descending(a.publishedAt, b.publishedAt) || descending(a.id, b.id);
 }
 

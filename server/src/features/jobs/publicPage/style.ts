@@ -18,8 +18,9 @@ main { flex: 1; padding: 0 1rem 1.5rem; }
 section { margin-bottom: .5rem; padding: 1rem; border: 1px solid var(--line); border-radius: 1rem; background: var(--card); }
 h1 { font-size: 1.5rem; line-height: 1.3; }
 h2 { font-size: 1.0625rem; line-height: 1.4; }
-.salary { margin: .375rem 0 .75rem; color: var(--soft); font-size: .875rem; }
-.salary strong { margin-right: .25rem; color: var(--accent); font-size: 1.5rem; white-space: nowrap; }
+.salary { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: .5rem;
+  margin: .375rem 0 .75rem; color: var(--soft); font-size: .875rem; }
+.salary strong { color: var(--accent); font-size: 1.5rem; white-space: nowrap; }
 .chips { display: flex; flex-wrap: wrap; gap: .375rem; margin-bottom: .75rem; padding: 0; list-style: none; }
 .chips li, .badge { padding: .125rem .625rem; border-radius: 1rem; background: var(--tint); font-size: .875rem; }
 .badge { margin-right: .375rem; color: var(--good); background: var(--good-tint); font-size: .75rem; font-weight: 600; }
