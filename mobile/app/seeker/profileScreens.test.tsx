@@ -18,7 +18,7 @@ const press = async (name: string | RegExp, role = 'button') =>
 const fill = (label: string, text: string) =>
   void fireEvent.changeText(screen.getByLabelText(label), text);
 const toggleVisible = (value: boolean) =>
-  void fireEvent(screen.getByRole('switch', { name: 'Résumé visible' }), 'valueChange', value);
+  void fireEvent(screen.getByLabelText('Résumé visible'), 'valueChange', value);
 const page = (...items: object[]) => ({ items, nextCursor: null });
 const school = employer.membership.institution;
 
