@@ -87,10 +87,10 @@ export const FAULTS: Fault[] = [
     async inject(stage) {
       const others = (): number[] => [stage.load.failures.feed, stage.load.failures.apply];
       const before = others();
-      await stage.services!.s3.setWritable(false);
+      await stage.services!.s3.setWritable(stage.settings.S3_BUCKET!, false);
       await untilFailing(stage, 'upload');
       assert.deepEqual(others(), before, 'more than uploads failed');
-      await stage.services!.s3.setWritable(true);
+      await stage.services!.s3.setWritable(stage.settings.S3_BUCKET!, true);
       return performance.now();
     },
   },

@@ -1,5 +1,6 @@
 import type { Session } from '@art-jobs/contract/accounts/schemas';
 import type { Cleanups } from '@art-jobs/server/platform/cleanups';
+import type { Settings } from '@art-jobs/server/testing/processes/serverProcess';
 import {
   embeddedInstall,
   sharedInstall,
@@ -22,6 +23,7 @@ export interface Scale {
 /** Running servers under mixed load. */
 export interface Stage {
   scale: Scale;
+  settings: Settings;
   nodes: Node[];
   /** Null on the embedded store. */
   services: Services | null;
@@ -47,5 +49,5 @@ export async function setStage(store: Store, scale: Scale, cleanups: Cleanups): 
   const load = startMixedLoad(nodes, pairs);
   cleanups.add(load.stop);
   await load.untilAllSucceed();
-  return { scale, nodes, services, load, crowd };
+  return { scale, settings, nodes, services, load, crowd };
 }

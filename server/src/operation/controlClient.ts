@@ -20,6 +20,7 @@ export type ControlReply = { error: string } | { name?: string };
 export function readLine<T>(input: Readable): Promise<T> {
   return new Promise<string>((resolve, reject) => {
     const lines = createInterface({ input });
+    input.once('close', () => lines.close());
     lines.once('line', resolve).on('error', reject);
     lines.once('close', () => reject(new OperatorError('The server stopped before it answered.')));
   }).then((line) => JSON.parse(line) as T);

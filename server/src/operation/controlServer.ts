@@ -52,7 +52,7 @@ async function handle(context: Context, runDir: string, socket: Socket): Promise
  * Lets `admin` and `backup` reach the embedded database while this process holds it, through a
  * socket that only the folder's owner can open. Returns the function that stops serving.
  */
-export async function serveControl(context: Context): Promise<() => void> {
+export async function serveControl(context: Context): Promise<() => Promise<void>> {
   const runDir = await runDirOf(context.config.dataDir);
   await chmod(runDir, 0o700);
   for (const name of await readdir(runDir)) {
@@ -60,11 +60,18 @@ export async function serveControl(context: Context): Promise<() => void> {
     if (isLeftover) await remove(join(runDir, name));
   }
 
+  const callers = new Map<Socket, Promise<unknown>>();
   const server = createServer((socket) => {
-    handle(context, runDir, socket).catch((err: unknown) =>
-      context.log.error({ err }, 'A snapshot could not be removed'),
-    );
+    const handled = handle(context, runDir, socket)
+      .catch((err: unknown) => context.log.error({ err }, 'A snapshot could not be removed'))
+      .finally(() => callers.delete(socket));
+    callers.set(socket, handled);
   });
   await withShortPath(runDir, (dir) => once(server.listen(join(dir, CONTROL_SOCKET)), 'listening'));
-  return () => void server.close();
+  return async () => {
+    server.close();
+    // A backup under way fails, which is better than a copy of the database left behind.
+    for (const socket of callers.keys()) socket.destroy();
+    await Promise.all(callers.values());
+  };
 }

@@ -25,6 +25,8 @@ export function createS3Client(config: S3Config): S3Client {
     // Given here, so that the SDK never looks for credentials elsewhere.
     credentials: { accessKeyId, secretAccessKey },
     defaultsMode: 'standard',
+    // Callers log failures, and the SDK would add lines that are not JSON.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     // Many compatible stores reject the SDK's default trailing checksums.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',

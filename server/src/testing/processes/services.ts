@@ -3,7 +3,12 @@ import { randomBytes } from 'node:crypto';
 import { chown, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { CreateBucketCommand, PutObjectCommand } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  DeleteBucketPolicyCommand,
+  PutBucketPolicyCommand,
+  PutObjectCommand,
+} from '@aws-sdk/client-s3';
 import type { S3Config } from '../../platform/config';
 import { createS3Client } from '../../platform/storage/s3Storage';
 import { findProgram } from '../requirements';
@@ -102,19 +107,16 @@ export async function startRedis(): Promise<Service> {
 
 export interface S3Service extends Service {
   createBucket(): Promise<S3Config>;
-  /** Takes away or gives back the right to write. It applies a moment later. */
-  setWritable(isWritable: boolean): Promise<void>;
+  /** Sets or lifts a bucket policy that denies writes. It applies a moment later. */
+  setWritable(bucket: string, isWritable: boolean): Promise<void>;
 }
 
 /** SeaweedFS. */
 export async function startS3(): Promise<S3Service> {
   const dir = await scratchDir('s3');
   const keys = { accessKey: 'test-key', secretKey: randomBytes(16).toString('hex') };
-  async function allow(actions: string[]): Promise<void> {
-    const identity = { name: 'test', credentials: [keys], actions };
-    await writeFile(join(dir, 's3.json'), JSON.stringify({ identities: [identity] }));
-  }
-  await allow(['Admin']);
+  const identity = { name: 'test', credentials: [keys], actions: ['Admin'] };
+  await writeFile(join(dir, 's3.json'), JSON.stringify({ identities: [identity] }));
 
   const port = await freePort();
   const args = [
@@ -134,26 +136,22 @@ export async function startS3(): Promise<S3Service> {
     args.push(`-${part}.port.grpc=${await freePort()}`);
 
   const url = `http://127.0.0.1:${port}`;
+  const configOf = (bucket: string): S3Config => ({
+    bucket,
+    endpoint: url,
+    region: 'us-east-1',
+    accessKeyId: keys.accessKey,
+    secretAccessKey: keys.secretKey,
+    forcePathStyle: true,
+  });
+  const client = createS3Client(configOf(''));
+
   async function createBucket(): Promise<S3Config> {
-    const config: S3Config = {
-      bucket: `media-${randomBytes(4).toString('hex')}`,
-      endpoint: url,
-      region: 'us-east-1',
-      accessKeyId: keys.accessKey,
-      secretAccessKey: keys.secretKey,
-      forcePathStyle: true,
-    };
-    const client = createS3Client(config);
-    try {
-      await client.send(new CreateBucketCommand({ Bucket: config.bucket }));
-      // It accepts buckets a moment before it can store anything.
-      await client.send(
-        new PutObjectCommand({ Bucket: config.bucket, Key: 'ready', Body: 'ready' }),
-      );
-      return config;
-    } finally {
-      client.destroy();
-    }
+    const Bucket = `media-${randomBytes(4).toString('hex')}`;
+    await client.send(new CreateBucketCommand({ Bucket }));
+    // It accepts buckets a moment before it can store anything.
+    await client.send(new PutObjectCommand({ Bucket, Key: 'ready', Body: 'ready' }));
+    return configOf(Bucket);
   }
 
   const launch = (): Child => startChild(program('weed'), args, { cwd: dir });
@@ -161,9 +159,16 @@ export async function startS3(): Promise<S3Service> {
   return {
     ...service,
     createBucket,
-    async setWritable(isWritable) {
-      await allow(isWritable ? ['Admin'] : ['Read', 'List']);
-      process.kill(service.pid(), 'SIGHUP');
+    async setWritable(Bucket, isWritable) {
+      if (isWritable) return void (await client.send(new DeleteBucketPolicyCommand({ Bucket })));
+      const denial = {
+        Effect: 'Deny',
+        Principal: '*',
+        Action: 's3:PutObject',
+        Resource: `arn:aws:s3:::${Bucket}/*`,
+      };
+      const Policy = JSON.stringify({ Version: '2012-10-17', Statement: [denial] });
+      await client.send(new PutBucketPolicyCommand({ Bucket, Policy }));
     },
   };
 }
