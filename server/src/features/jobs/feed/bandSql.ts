@@ -54,12 +54,16 @@ function searchCondition({ now, filters }: Walk, band: Band, words: string[], bi
   if (filters.type) keys.push(facetKey.type(filters.type));
   const freshDays = band.isFresh ? dayKeys(freshSince(now), now.toISOString()) : null;
   const { is, isNot } = band.discipline;
-  const choices = (is ? [is] : disciplines.filter((each) => each !== isNot)).map((discipline) =>
-    all([
-      `search_keys @> ${bind(keysWithin(discipline, keys), 'int[]')}`,
+  const choices = (is ? [is] : disciplines.filter((each) => each !== isNot)).map((discipline) => {
+    const hasKeys = `search_keys @> ${bind(keysWithin(discipline, keys), 'int[]')}`;
+    // Said twice, which squares the planner's estimate. It takes any unknown key for one in a few
+    // hundred, and would then read a whole pay index as well, to narrow down a handful of rows.
+    return all([
+      hasKeys,
+      hasKeys,
       freshDays && `search_keys && ${bind(keysWithin(discipline, freshDays), 'int[]')}`,
-    ]),
-  );
+    ]);
+  });
   return `(${choices.join(' or ')})`;
 }
 
