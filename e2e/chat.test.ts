@@ -4,7 +4,8 @@ import type { Page } from '@playwright/test';
 import { test } from 'vitest';
 import { expect, setUpWebApp } from './support';
 import { expectAccessible } from './support/access';
-import { bubble, button, chatPath, composer, dialog, press, say, thread } from './support/chat';
+import { bubble, chatPath, composer, dialog, press, say, thread } from './support/chat';
+import { button, shown } from './support/locators';
 
 const app = setUpWebApp();
 
@@ -35,10 +36,10 @@ test('acceptance check 7: "Chat now" sends the résumé card, and the employer g
   await expect(his.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
   await press(his, 'New message from 林晓雨: [Résumé]');
   await expect(button(hers, 'View résumé')).toBeVisible();
-  await expect(hers.getByText('Read', { exact: true })).toBeVisible();
+  await expect(shown(hers, 'Read')).toBeVisible();
 
   await composer(his).pressSequentially('When can you start?');
-  await expect(hers.getByText('Typing…')).toBeVisible();
+  await expect(shown(hers, 'Typing…')).toBeVisible();
   await composer(his).press('Enter');
   await expect(bubble(hers, 'When can you start?')).toBeVisible();
   await expect(button(hers, /^New message/)).toBeHidden();
@@ -56,7 +57,7 @@ test('an interview is proposed, accepted, put in the calendar, rescheduled and c
   const chat = await openChat(app.server);
   await chat.seeker.call('POST /jobs/:id/applications', { params: { id: chat.jobId } });
   const [hers, his] = (await openBothSides(chat)) as [Page, Page];
-  await expect(his.getByText('100 match')).toBeVisible();
+  await expect(shown(his, '100 match')).toBeVisible();
 
   await press(his, 'Invite');
   await his.getByLabel('Time', { exact: true }).fill('2020-01-01T10:00');
@@ -69,7 +70,7 @@ test('an interview is proposed, accepted, put in the calendar, rescheduled and c
   await expect(button(his, 'Move application: Interview')).toBeVisible();
 
   await press(hers, 'Accept');
-  await expect(his.getByText('Interview accepted')).toBeVisible();
+  await expect(shown(his, 'Interview accepted')).toBeVisible();
   await expectAccessible(his);
   const [download] = await Promise.all([
     hers.waitForEvent('download'),
@@ -80,18 +81,19 @@ test('an interview is proposed, accepted, put in the calendar, rescheduled and c
   await press(hers, 'Back');
   await hers.getByRole('tab', { name: /^Messages/ }).click();
   await press(hers, 'Interviews');
-  await expect(hers.getByText(/, 10:00$/)).toBeVisible();
+  await expect(shown(hers, /, 10:00$/)).toBeVisible();
   await expectAccessible(hers);
 
   await press(his, 'Reschedule');
   await his.getByRole('radio', { name: 'Tomorrow 14:00' }).click();
   await press(his, 'Send invite');
-  await expect(hers.getByText(/, 10:00$/)).toBeHidden();
+  await expect(shown(hers, /, 10:00$/)).toBeHidden();
+  await expect(shown(hers, /, 14:00$/)).toBeVisible();
   await press(hers, 'Open chat');
-  await expect(hers.getByText('Rescheduled')).toBeVisible();
+  await expect(shown(hers, 'Rescheduled')).toBeVisible();
   await press(thread(hers), 'Decline');
   await press(dialog(hers), 'Decline');
-  await expect(his.getByText('Interview declined')).toBeVisible();
+  await expect(shown(his, 'Interview declined')).toBeVisible();
 
   const at = new Date(Date.now() + 86_400_000).toISOString();
   await chat.employer.say({ type: 'invite', meta: { at, place: 'Online' } });
@@ -102,7 +104,7 @@ test('an interview is proposed, accepted, put in the calendar, rescheduled and c
   await press(his, /^Move application/);
   await press(dialog(his), 'Hire');
   await press(dialog(his), 'Hire');
-  await expect(hers.getByText('Hired')).toBeVisible();
+  await expect(shown(hers, 'Hired')).toBeVisible();
 });
 
 test('quick replies, a job card, a contact exchange and a polite decline', async () => {
@@ -146,7 +148,7 @@ test('quick replies, a job card, a contact exchange and a polite decline', async
 
   await press(his, 'Not a fit');
   await press(his, 'Send and decline');
-  await expect(hers.getByText('go on with other candidates')).toBeVisible();
+  await expect(bubble(hers, /go on with other candidates/)).toBeVisible();
   const after = await chat.seeker.call('GET /applications/:id', { params: { id: application.id } });
   expect(after.state).toBe('rejected');
 });
@@ -157,7 +159,7 @@ test('closing, blocking, unblocking through "Chat now", and reporting', async ()
 
   await chooseFromMenu(his, 'Close conversation');
   await press(dialog(his), 'Close conversation');
-  await expect(hers.getByText('Conversation closed')).toBeVisible();
+  await expect(shown(hers, 'Conversation closed')).toBeVisible();
   await expect(button(hers, 'Reopen')).toBeHidden();
   await press(his, 'Reopen');
   await expect(composer(hers)).toBeVisible();
@@ -170,7 +172,7 @@ test('closing, blocking, unblocking through "Chat now", and reporting', async ()
   await his.context().setOffline(false);
   await expect(his.getByRole('alert').filter({ hasText: 'Conversation closed' })).toBeVisible();
   await expect(composer(his)).toBeHidden();
-  await expect(his.getByText('Profile unavailable')).toBeVisible();
+  await expect(shown(his, 'Profile unavailable')).toBeVisible();
   await expectAccessible(his);
   await say(hers, 'I can still write');
   await expect(bubble(his, 'I can still write')).toBeVisible();
@@ -251,7 +253,7 @@ test('an employer starts a chat from a profile, and from an applicant', async ()
   await press(page, 'Chat');
   await expect(page.getByText('Say hello to 林晓雨')).toBeVisible();
   await say(page, 'About no job yet');
-  await expect(page.getByText('Sent', { exact: true })).toBeVisible();
+  await expect(shown(page, 'Sent')).toBeVisible();
 
   await page.goto(`/applications/${application.id}`);
   await press(page, 'Chat');

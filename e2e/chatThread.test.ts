@@ -6,7 +6,8 @@ import sharp from 'sharp';
 import { test } from 'vitest';
 import { expect, setUpWebApp } from './support';
 import { expectAccessible } from './support/access';
-import { bubble, button, chatPath, composer, dialog, press, say, thread } from './support/chat';
+import { bubble, chatPath, composer, dialog, press, say, thread } from './support/chat';
+import { button } from './support/locators';
 
 const app = setUpWebApp();
 

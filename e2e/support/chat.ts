@@ -1,11 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { button, field } from './locators';
+
 type Name = string | RegExp;
 
 export const chatPath = ({ id }: { id: string }): string => `/chat/${id}`;
-
-export const button = (within: Page | Locator, name: Name): Locator =>
-  within.getByRole('button', { name, exact: true });
 
 export const press = (within: Page | Locator, name: Name): Promise<void> =>
   button(within, name).click();
@@ -16,8 +15,7 @@ export const thread = (page: Page): Locator => page.getByRole('group', { name: /
 
 export const bubble = (page: Page, text: Name): Locator => button(thread(page), text);
 
-export const composer = (page: Page): Locator =>
-  page.getByRole('textbox', { name: 'Message', exact: true });
+export const composer = (page: Page): Locator => field(page, 'Message');
 
 export async function say(page: Page, text: string): Promise<void> {
   await composer(page).fill(text);

@@ -2,7 +2,10 @@ import type { Session } from '@art-jobs/contract/accounts/schemas';
 import type { MessageAck } from '@art-jobs/contract/chat/events';
 import type { Message } from '@art-jobs/contract/chat/messages';
 import { countsAsUnread } from '@art-jobs/contract/chat/rules';
+import type { Cleanups } from '@art-jobs/server/platform/cleanups';
 import { waitFor } from '@art-jobs/server/testing/processes/child';
+import type { Settings } from '@art-jobs/server/testing/processes/serverProcess';
+import { createScratchDatabase } from '@art-jobs/server/testing/scratchDatabase';
 import type { TestClient } from '@art-jobs/server/testing/testClient';
 import type { TestServer } from '@art-jobs/server/testing/testServer';
 import { expect, test, vi } from 'vitest';
@@ -19,8 +22,19 @@ const MESSAGES = Number(process.env.CHAT_FAULT_MESSAGES ?? 1500);
 const SEED = process.env.CHAT_FAULT_SEED ?? '1';
 const PAIRS = Math.min(20, Math.max(3, Math.ceil(MESSAGES / 5000)));
 const SERVER_KILLS = Math.max(2, Math.floor(MESSAGES / 10_000));
+/** Each broken link stalls its device, so a long run spreads them out. */
+const DISTURB_EVERY = Math.ceil(MESSAGES / 20_000);
 const BACKLOG_PER_DEVICE = 8;
 const SETTLING = { timeout: 60_000, interval: 100 };
+
+/** On PostgreSQL where there is one, and otherwise on the embedded store. */
+async function install(cleanups: Cleanups): Promise<Settings> {
+  const settings = { ...(await embeddedInstall(cleanups)), LOG_LEVEL: 'warn' };
+  if (!process.env.TEST_DATABASE_URL) return settings;
+  const database = await createScratchDatabase(process.env.TEST_DATABASE_URL);
+  cleanups.add(database.drop);
+  return { ...settings, DATABASE_URL: database.url };
+}
 
 interface Person {
   /** One for each of two devices. */
@@ -95,7 +109,7 @@ test(
   { timeout: 200_000 + MESSAGES * 30 },
   async () => {
     const cleanups = cleanupsAfterTest();
-    const settings = { ...(await embeddedInstall(cleanups)), LOG_LEVEL: 'warn' };
+    const settings = await install(cleanups);
     const people = await withInstall(settings, seedPeople);
     const node = await startNode(settings, cleanups);
 
@@ -121,8 +135,9 @@ test(
       const stored = device.client.outbox.add(id, { type: 'text', body });
       written.set(device.client.outbox.queue.entries.at(-1)!.clientId, { sender, id, body });
       await stored;
-      await disturb(device, dice, weather.tally);
+      if (count % DISTURB_EVERY === 0) await disturb(device, dice, weather.tally);
       if (count % killEvery === 0 && count < MESSAGES) {
+        console.log(`Killing the server after ${count} messages`);
         await serverIsUp;
         serverIsUp = node.process().stop('SIGKILL').then(node.start);
         weather.tally['server kills'] = (weather.tally['server kills'] ?? 0) + 1;
