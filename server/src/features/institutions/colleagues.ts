@@ -6,6 +6,7 @@ import { ApiError } from '../../platform/http/ApiError';
 import { pastCursor, toPage } from '../../platform/http/cursor';
 import type { MemberViewer } from '../../platform/http/viewer';
 import { users } from '../accounts/tables';
+import { closeChatsOfMember } from '../chat/standing';
 import { leaveInstitution } from './leaving';
 import { findMember } from './membership';
 import { lockInstitution } from './standing';
@@ -46,4 +47,5 @@ export async function removeColleague(
     if (member?.institutionId !== institutionId) throw new ApiError('not_found');
     await leaveInstitution(tx, context.clock.now(), userId);
   });
+  await closeChatsOfMember(context, userId);
 }

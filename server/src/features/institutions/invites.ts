@@ -18,7 +18,7 @@ import type { Platform } from '../../platform/platform';
 import { hashToken, randomToken } from '../../platform/tokens';
 import { updateUser } from '../accounts/profile';
 import { leaveInstitution } from './leaving';
-import { findMember, lockApplicant } from './membership';
+import { findMember, lockApplicant, nameApplicant } from './membership';
 import { readInstitution, summaryColumns } from './read';
 import { isVerifiedInstitution, lockInstitution } from './standing';
 import { colleagueInvites as invites, institutions, members } from './tables';
@@ -144,7 +144,8 @@ export async function acceptInvite(
     await tx
       .insert(members)
       .values({ userId, institutionId: id, title, isOwner: false, joinedAt: now.toISOString() });
-    await updateUser(tx, userId, { role: 'employer', displayName });
+    await updateUser(tx, userId, { role: 'employer' });
+    await nameApplicant(tx, userId, displayName);
     return id;
   });
   return readInstitution(context, viewer, institutionId);

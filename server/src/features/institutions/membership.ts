@@ -1,7 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import { ApiError, found } from '../../platform/http/ApiError';
+import { updateUser } from '../accounts/profile';
 import { users } from '../accounts/tables';
+import { reindexSeeker } from '../seekers/editing';
 import { members } from './tables';
 
 export type Member = typeof members.$inferSelect;
@@ -21,4 +23,15 @@ export async function lockApplicant(tx: Queryable, userId: string): Promise<void
   const { role } = found(user, 'unauthenticated');
   // Staff would be reviewing, and picking candidates for, themselves.
   if (role === 'admin' || role === 'consultant') throw new ApiError('staff_cannot_hire');
+}
+
+/** The account has one name, which a seeker profile beside the membership is also found by. */
+export async function nameApplicant(
+  tx: Queryable,
+  userId: string,
+  displayName?: string,
+): Promise<void> {
+  if (displayName === undefined) return;
+  await updateUser(tx, userId, { displayName });
+  await reindexSeeker(tx, userId);
 }

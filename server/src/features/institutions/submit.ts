@@ -7,9 +7,8 @@ import type { Queryable } from '../../platform/database/database';
 import { ApiError, found } from '../../platform/http/ApiError';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Platform } from '../../platform/platform';
-import { updateUser } from '../accounts/profile';
 import { requireOwnUpload } from '../media/uploads';
-import { findMember, lockApplicant, type Member } from './membership';
+import { findMember, lockApplicant, nameApplicant, type Member } from './membership';
 import { credentialsOf, readInstitution, type StoredCredentials } from './read';
 import { isApprovedInstitution, lockInstitution } from './standing';
 import { institutions, members, submissions } from './tables';
@@ -116,7 +115,7 @@ export async function submitInstitution(
   const now = platform.clock.now().toISOString();
   const id = await platform.db.transaction(async (tx) => {
     await lockApplicant(tx, viewer.userId);
-    await updateUser(tx, viewer.userId, { displayName: request.displayName });
+    await nameApplicant(tx, viewer.userId, request.displayName);
     const member = await findMember(tx, viewer.userId);
     return member ? resubmit(tx, now, member, request) : create(tx, now, viewer.userId, request);
   });
