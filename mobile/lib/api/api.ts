@@ -44,7 +44,7 @@ async function sendSignedIn<Result>(request: AxiosRequestConfig): Promise<Result
     assertSameAccount();
     const result = await send<Result>({
       ...request,
-      headers: { ...request.headers, Authorization: `Bearer ${token}` },
+      headers: { Authorization: `Bearer ${token}` },
     });
     assertSameAccount();
     return result;
@@ -89,8 +89,6 @@ export async function upload<Key extends RouteKey>(
     ...requestFor(route, { body: form }),
     signal,
     timeout: 0,
-    // On a phone axios would call the form URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   });
 }
