@@ -34,6 +34,9 @@ export function Background(): ReactElement | null {
       {!parts && <Preload />}
       {me && <ProfileSync key={`profile ${me.id}`} />}
       {usesChat && parts?.ChatHost && createElement(parts.ChatHost, { key: me.id })}
+      {me?.role === 'seeker' && parts?.LearningPrefetch && (
+        <parts.LearningPrefetch key={`learning ${me.id}`} />
+      )}
     </>
   );
 }

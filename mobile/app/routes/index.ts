@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { accountRoutes, type AccountParams } from './accounts';
+import { adminRoutes, type AdminParams } from './admin';
 import { chatRoutes, type ChatParams } from './chat';
 import { jobRoutes, type JobParams } from './jobs';
 import { seekerRoutes, type SeekerParams } from './seekers';
@@ -25,6 +26,7 @@ export const stackRoutes = {
   ...chatRoutes,
   ...seekerRoutes,
   ...staffRoutes,
+  ...adminRoutes,
 };
 export type StackName = keyof typeof stackRoutes;
 
@@ -32,7 +34,8 @@ export type RootParams = { Home: NavigatorScreenParams<TabParams> | undefined } 
   JobParams &
   ChatParams &
   SeekerParams &
-  StaffParams;
+  StaffParams &
+  AdminParams;
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
 

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@art-jobs/contract/errors';
 import type { Language } from '@/stores/preferences';
 import { account } from './account';
+import { admin } from './admin';
 import { applications } from './applications';
 import { chat } from './chat';
 import { common, failure, time } from './common';
@@ -20,6 +21,7 @@ import * as vocabulary from './vocabulary';
 const subjects = {
   ...vocabulary,
   account,
+  admin,
   applications,
   chat,
   common,

@@ -1,0 +1,5 @@
+import type { RouteTable } from './routeTable';
+
+export type AdminParams = Record<never, never>;
+
+export const adminRoutes: RouteTable<AdminParams> = {};
