@@ -15,8 +15,13 @@ export function institutionMatches(query: string): SQL | undefined {
   const code = creditCode.safeParse(query).data;
   // An English name can have 18 letters, but a code starts with digits.
   if (code && /\d{6}/.test(code)) return eq(institutions.creditCode, code);
+  const name = institutions.foldedName;
+  // The index finds the names with all of a word's characters, and knows which ones are common.
   return and(
-    ...searchWords(query).map((word) => sql`strpos(${institutions.foldedName}, ${word}) > 0`),
+    ...searchWords(query).map(
+      (word) => sql`string_to_array(${name}, null) @> string_to_array(${word}, null)
+        and strpos(${name}, ${word}) > 0`,
+    ),
   );
 }
 

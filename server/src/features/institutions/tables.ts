@@ -37,6 +37,11 @@ export const institutions = pgTable(
       .on(table.creditCode)
       .where(sql`verify_state = 'approved' and dissolved_at is null`),
     index().on(table.createdAt, table.id),
+    index('institutions_name_characters')
+      .using('gin', sql`string_to_array(folded_name, null)`)
+      .with({ fastupdate: 'off' }),
+    // For blocks by name.
+    index('institutions_name_key').on(sql`translate(folded_name, ' -', '')`),
     index().on(table.licencePath),
   ],
 );
@@ -88,6 +93,7 @@ export const submissions = pgTable(
   },
   (table) => [
     index().on(table.state, table.submittedAt, table.institutionId),
+    index().on(table.submittedAt, table.institutionId),
     index().on(table.licencePath),
   ],
 );

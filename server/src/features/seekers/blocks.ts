@@ -31,8 +31,8 @@ async function addNames(
   if (names.length === 0) return [];
   const keys = sql`${sql.param(names.map(blockKey))}::text[]`;
   const { rows: matches } = await tx.execute<{ id: string; key: string }>(sql`
-    select id, key from institutions, translate(folded_name, ' -', '') as key
-    where verify_state = 'approved' and key = any(${keys})
+    select id, key from unnest(${keys}) as key
+      join institutions on translate(folded_name, ' -', '') = key and verify_state = 'approved'
     union all
     select institution_id, key from unnest(${keys}) as key
       join held_credit_codes on credit_code = upper(key)`);
