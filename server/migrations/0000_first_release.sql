@@ -486,9 +486,12 @@ CREATE INDEX "shortlist_entries_seeker_id_index" ON "shortlist_entries" USING bt
 CREATE INDEX "colleague_invites_institution_id_index" ON "colleague_invites" USING btree ("institution_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "institutions_approved_code" ON "institutions" USING btree ("credit_code") WHERE verify_state = 'approved' and dissolved_at is null;--> statement-breakpoint
 CREATE INDEX "institutions_created_at_id_index" ON "institutions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "institutions_name_characters" ON "institutions" USING gin (string_to_array(folded_name, null)) WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "institutions_name_key" ON "institutions" USING btree (translate(folded_name, ' -', ''));--> statement-breakpoint
 CREATE INDEX "institutions_licence_path_index" ON "institutions" USING btree ("licence_path");--> statement-breakpoint
 CREATE INDEX "members_institution_id_joined_at_user_id_index" ON "members" USING btree ("institution_id","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "submissions_state_submitted_at_institution_id_index" ON "submissions" USING btree ("state","submitted_at","institution_id");--> statement-breakpoint
+CREATE INDEX "submissions_submitted_at_institution_id_index" ON "submissions" USING btree ("submitted_at","institution_id");--> statement-breakpoint
 CREATE INDEX "submissions_licence_path_index" ON "submissions" USING btree ("licence_path");--> statement-breakpoint
 CREATE INDEX "jobs_of_institution" ON "jobs" USING btree ("institution_id","state","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_of_poster" ON "jobs" USING btree ("posted_by");--> statement-breakpoint
