@@ -1,1 +1,1 @@
-export {};
+export { VerificationScreen as Verification } from '../employer/VerificationScreen';

@@ -6,7 +6,9 @@ export type StaffParams = {
   Colleagues: undefined;
   JoinInstitution: { token: string };
   LearningItem: { itemId: string };
-  ConsultantRequests: undefined;
+  ConsultantRequests: { jobId?: string } | undefined;
+  ConsultantRequest: { requestId: string };
+  ConsultantWork: { requestId: string };
   Support: undefined;
   Report: { targetType: ReportTarget; targetId: string };
 };
@@ -17,6 +19,8 @@ export const staffRoutes: RouteTable<StaffParams> = {
   JoinInstitution: { path: 'join/:token', audience: 'account' },
   LearningItem: { path: 'learn/:itemId' },
   ConsultantRequests: { path: 'consultant-requests' },
+  ConsultantRequest: { path: 'consultant-requests/:requestId' },
+  ConsultantWork: { path: 'consultant-console/:requestId' },
   Support: { path: 'support', audience: 'account' },
   Report: { path: 'report/:targetType/:targetId' },
 };

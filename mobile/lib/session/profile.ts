@@ -6,7 +6,7 @@ import { useMe } from '@/stores/session';
 import { saveProfile } from './lifecycle';
 
 const queryKey = ['GET /me', 'session'];
-const REVIEW_POLL_MS = 20_000;
+export const REVIEW_POLL_MS = 20_000;
 
 async function fetchProfile(signal?: AbortSignal): Promise<Profile> {
   const profile = await api('GET /me', {}, { signal });
