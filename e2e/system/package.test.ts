@@ -68,9 +68,8 @@ test('installed from a tarball, it runs the demo and the server without the Expo
 });
 
 // It installs the whole toolchain and builds the web app from nothing, which takes minutes.
-test.runIf(process.env.TEST_GIT_INSTALL)(
-  'installed from a git URL, it does the same',
-  { timeout: 1_200_000 },
-  () =>
+if (process.env.TEST_GIT_INSTALL) {
+  test('installed from a git URL, it does the same', { timeout: 1_200_000 }, () =>
     installAndRun(`git+${pathToFileURL(packageRoot).href.replace(/\/$/, '')}`, cleanupsAfterTest()),
-);
+  );
+}
