@@ -1,7 +1,7 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { usePreferences, type Language } from '@/stores/preferences';
+import { deviceLocale } from './platform/deviceLocale';
 import { textsIn, type Texts } from './translations';
 
 export { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ export function currentLanguage(): Language {
   return usePreferences.getState().language ?? deviceLanguage;
 }
 
-const deviceLanguage: Language = getLocales()[0].languageCode === 'zh' ? 'zh' : 'en';
+const deviceLanguage: Language = deviceLocale.startsWith('zh') ? 'zh' : 'en';
 
 export const i18n = createInstance();
 void i18n.use(initReactI18next).init({

@@ -57,7 +57,6 @@ export function WelcomeScreen(): ReactElement {
             {choices.map(({ role, icon, tone }) => (
               <Card
                 key={role}
-                aria-label={t(`account.${role}Choice`)}
                 onPress={() => navigation.navigate('SignIn', { role })}
                 className="min-h-28 flex-row items-center gap-4"
               >

@@ -1,11 +1,11 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { createElement, useEffect, type ReactElement } from 'react';
+import { createElement, Fragment, useEffect, type ReactElement } from 'react';
 import { useOnline } from '@/lib/api/online';
 import { useProfileSync } from '@/lib/session/profile';
 import { useOptionalMe } from '@/stores/session';
 import { loadDeferred, useDeferred } from './deferredScreen';
 
-const AFTER_FIRST_DATA_MS = 200;
+const AFTER_FIRST_DATA_MS = 400;
 const LONGEST_WAIT_MS = 2000;
 
 /** Loads the rest of the app once the first screen has its data, so that the two do not compete. */
@@ -24,19 +24,17 @@ function ProfileSync(): null {
   return null;
 }
 
-/** What runs beside the screens. */
+/** What runs beside the screens. None of it starts before the first screen is drawn. */
 export function Background(): ReactElement | null {
   const me = useOptionalMe();
   const parts = useDeferred((state) => state.parts);
   const usesChat = me?.role === 'seeker' || me?.role === 'employer';
+  if (!parts) return <Preload />;
+  if (!me) return null;
   return (
-    <>
-      {!parts && <Preload />}
-      {me && <ProfileSync key={`profile ${me.id}`} />}
-      {usesChat && parts?.ChatHost && createElement(parts.ChatHost, { key: me.id })}
-      {me?.role === 'seeker' && parts?.LearningPrefetch && (
-        <parts.LearningPrefetch key={`learning ${me.id}`} />
-      )}
-    </>
+    <Fragment key={me.id}>
+      <ProfileSync />
+      {usesChat && parts.ChatHost && createElement(parts.ChatHost)}
+    </Fragment>
   );
 }

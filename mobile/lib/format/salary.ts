@@ -1,6 +1,7 @@
 import type { SalaryRange } from '@art-jobs/contract/salary';
 
-const grouped = (figure: number): string => Math.round(figure).toLocaleString('en-US');
+// Not toLocaleString: its first call loads locale data, just as the first job card is due.
+const grouped = (figure: number): string => figure.toFixed(0).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** `¥8,000` */
 export function formatMoney(figure: number): string {
