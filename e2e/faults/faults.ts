@@ -44,7 +44,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'kill -9 of a server',
     stores: ['embedded', 'postgres'],
-    async inject({ nodes, load, scale }) {
+    async inject({ nodes, load, scale }: Stage): Promise<number> {
       for (let kill = 0; kill < scale.kills; kill++) {
         await load.untilAllSucceed();
         await sleep(randomInt(500));
@@ -56,7 +56,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'PostgreSQL crashes and restarts',
     stores: ['postgres'],
-    async inject(stage) {
+    async inject(stage: Stage): Promise<number> {
       await stage.services!.postgres.stop();
       await untilFailing(stage, 'apply');
       await stage.services!.postgres.start();
@@ -66,7 +66,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'Redis crashes and restarts',
     stores: ['postgres'],
-    async inject({ services, load }) {
+    async inject({ services, load }: Stage): Promise<number> {
       const { seeker, employer, conversationId } = load.pairs[0]!;
       const disconnects = employer.device.disconnects();
       await services!.redis.stop();
@@ -84,7 +84,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'S3 refuses writes',
     stores: ['postgres'],
-    async inject(stage) {
+    async inject(stage: Stage): Promise<number> {
       const others = (): number[] => [stage.load.failures.feed, stage.load.failures.apply];
       const before = others();
       await stage.services!.s3.setWritable(stage.settings.S3_BUCKET!, false);
@@ -97,7 +97,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'the disk refuses writes',
     stores: process.platform === 'linux' ? ['embedded'] : [],
-    async inject(stage) {
+    async inject(stage: Stage): Promise<number> {
       limitFileSize(stage.nodes[0]!, 0);
       await Promise.all([untilFailing(stage, 'upload'), untilFailing(stage, 'apply')]);
       limitFileSize(stage.nodes[0]!, 'unlimited');
@@ -107,7 +107,7 @@ export const FAULTS: Fault[] = [
   {
     name: 'a crowd reconnects at once',
     stores: ['embedded', 'postgres'],
-    async inject({ nodes, crowd }) {
+    async inject({ nodes, crowd }: Stage): Promise<number> {
       const node = nodes[0]!;
       const devices = crowd.map((session) =>
         connectDevice(node.url, () => accessTokenOf(node.url, session)),
