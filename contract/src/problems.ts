@@ -27,6 +27,7 @@ export const problemMessages = {
   salaryTooHigh: 'Salary cannot be over 200,000 a month',
   salarySpread: 'Max cannot be more than 3 times min',
   date: 'Enter a date, such as 2024-09-01',
+  zonedTime: 'Enter a time with its time zone, such as 2027-03-01T10:00+08:00',
   notFuture: 'Choose a time in the future',
   notPast: 'This date is in the future',
   endBeforeStart: 'The end cannot be before the start',

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { phone } from '../accounts/fields';
 import { id, line, mediaPath, timestamp, verbatim } from '../fields';
@@ -60,8 +61,20 @@ export const wechatId = z.string().transform((typed, context) => {
 
 export const contactFields = { phone, wechat: wechatId };
 
+/** Any ISO 8601 spelling, stored in UTC. Without a zone the hour would be a guess. */
+const zonedTime = z
+  .string()
+  .min(1)
+  .transform((typed, context) => {
+    const time = /^2[\d-]+T[\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/.test(typed)
+      ? parseISO(typed).toJSON()
+      : null;
+    return time ?? addProblem(context, { code: 'zonedTime' });
+  })
+  .meta({ format: 'date-time' });
+
 export const inviteDetails = z.object({
-  at: timestamp.regex(/^2/).transform((time) => new Date(time).toISOString()),
+  at: zonedTime,
   place: line(limits.shortText),
   /** The accepted invite that this one reschedules. A pending one is replaced unasked. */
   replaces: id.optional(),

@@ -26,6 +26,7 @@ export const zhProblems: Record<ProblemCode, string> = {
   salaryTooHigh: '月薪不能高于 200,000 元',
   salarySpread: '最高薪资不能超过最低薪资的 3 倍',
   date: '请输入日期，如 2024-09-01',
+  zonedTime: '请输入带时区的时间，例如 2027-03-01T10:00+08:00',
   notFuture: '请选择将来的时间',
   notPast: '日期不能晚于今天',
   endBeforeStart: '结束时间不能早于开始时间',

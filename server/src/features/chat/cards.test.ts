@@ -49,6 +49,23 @@ describe('an invite', () => {
     }
   });
 
+  test('takes its time in any ISO 8601 spelling that has a zone', async () => {
+    const { employer } = await openChat(server);
+    for (const at of ['2099-03-01T10:00+08:00', '2099-03-01T10:00:00+0800', '20990301T0200Z']) {
+      await employer.say(invite(0, { at }));
+      expect((await employer.conversation()).interview.at).toBe('2099-03-01T02:00:00.000Z');
+    }
+    for (const at of [
+      '2099-03-01T10:00:00',
+      '2099-03-01',
+      '2099-02-30T10:00Z',
+      '0000-01-01T10:00Z',
+    ]) {
+      const { fields } = await employer.failToSay(invite(0, { at }));
+      expect(fields['meta.at']).toContain('time zone');
+    }
+  });
+
   test('comes from the employer only, for a time ahead', async () => {
     const { seeker, employer } = await openChat(server);
     expect((await seeker.failToSay(invite())).code).toBe('employer_only');
