@@ -8,6 +8,10 @@ export type PublicRole = (typeof publicRoles)[number];
 export const roles = [...publicRoles, 'consultant', 'admin'] as const;
 export type Role = (typeof roles)[number];
 
+export function isStaffRole(role: Role): boolean {
+  return role === 'admin' || role === 'consultant';
+}
+
 export const seekerStatuses = ['looking', 'open', 'notLooking'] as const;
 export type SeekerStatus = (typeof seekerStatuses)[number];
 

@@ -1,4 +1,5 @@
 import type { Profile, ProfileChange } from '@art-jobs/contract/accounts/schemas';
+import { isStaffRole } from '@art-jobs/contract/vocabulary';
 import { eq, isNotNull } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import { ApiError, found } from '../../platform/http/ApiError';
@@ -9,6 +10,7 @@ import { mediaUrl } from '../media/links';
 import { reindexSeeker } from '../seekers/editing';
 import { seekers } from '../seekers/tables';
 import { users } from './tables';
+import { lockUser } from './users';
 
 export async function readProfile(
   platform: Platform,
@@ -78,9 +80,9 @@ export async function changeProfile(
   change: ProfileChange,
 ): Promise<Profile> {
   // Nothing could switch a staff account back.
-  const isStaff = viewer.role === 'admin' || viewer.role === 'consultant';
-  if (change.role && isStaff) throw new ApiError('staff_role_fixed');
+  if (change.role && isStaffRole(viewer.role)) throw new ApiError('staff_role_fixed');
   await platform.db.transaction(async (tx) => {
+    await lockUser(tx, viewer.userId);
     await updateUser(tx, viewer.userId, change);
     if (change.displayName && viewer.seeker) await reindexSeeker(tx, viewer.userId);
   });

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
-import { ApiError } from '../../platform/http/ApiError';
+import { ApiError, found } from '../../platform/http/ApiError';
 import { users } from './tables';
 
 export type User = typeof users.$inferSelect;
@@ -23,4 +23,17 @@ export async function createUser(db: Queryable, now: Date, user: NewUser): Promi
 export async function findUserByEmail(db: Queryable, email: string): Promise<User | undefined> {
   const [user] = await db.select().from(users).where(eq(users.email, email));
   return user;
+}
+
+/**
+ * A user's own changes start here, before any seeker or institution row. So they take turns without
+ * deadlock, and none lands after the account's deletion.
+ */
+export async function lockUser(tx: Queryable, userId: string): Promise<Pick<User, 'role'>> {
+  const [user] = await tx
+    .select({ role: users.role })
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for('no key update');
+  return found(user, 'unauthenticated');
 }

@@ -8,7 +8,7 @@ import { createThrottle, type Throttle } from '../../platform/http/throttle';
 import { requireAccess, type Viewer } from '../../platform/http/viewer';
 import { requireHiringJob } from '../jobs/summaries';
 import { jobs } from '../jobs/tables';
-import { blocks } from '../seekers/tables';
+import { hasBlocked } from '../seekers/blocks';
 import { requireVisibleSeeker } from '../visibility/visibility';
 import { sideOf, takeSeat } from './access';
 import { readConversation } from './describe';
@@ -52,8 +52,7 @@ async function partiesForSeeker(db: Queryable, viewer: Viewer, jobId?: string): 
   if (!(await findId(db, parties))) await requireHiringJob(db, jobId);
   if (institutionId === viewer.membership?.institutionId)
     throw new ApiError('chat_own_institution');
-  const block = and(eq(blocks.seekerId, seekerId), eq(blocks.institutionId, institutionId));
-  if ((await db.$count(blocks, block)) > 0)
+  if (await hasBlocked(db, seekerId, institutionId))
     throw new ApiError('chat_unblock_first', { institutionId });
   return parties;
 }

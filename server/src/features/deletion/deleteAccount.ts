@@ -1,6 +1,7 @@
 import type { Context } from '../../platform/feature';
 import { updateUser } from '../accounts/profile';
 import { endUserSessions } from '../accounts/sessions';
+import { lockUser } from '../accounts/users';
 import { announceApplications, withdrawApplicationsOf } from '../applications/moves';
 import { closeChatsOfUser } from '../chat/standing';
 import { releaseClaims } from '../consultants/claims';
@@ -12,6 +13,7 @@ import { pendingPurges } from './tables';
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
   const now = context.clock.now();
   const withdrawn = await context.db.transaction(async (tx) => {
+    await lockUser(tx, userId);
     await retireSeeker(tx, userId);
     await leaveInstitution(tx, now, userId);
     await releaseClaims(tx, userId);

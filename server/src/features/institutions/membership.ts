@@ -1,8 +1,9 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { isStaffRole } from '@art-jobs/contract/vocabulary';
+import { eq } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
-import { ApiError, found } from '../../platform/http/ApiError';
+import { ApiError } from '../../platform/http/ApiError';
 import { updateUser } from '../accounts/profile';
-import { users } from '../accounts/tables';
+import { lockUser } from '../accounts/users';
 import { reindexSeeker } from '../seekers/editing';
 import { members } from './tables';
 
@@ -15,14 +16,9 @@ export async function findMember(tx: Queryable, userId: string): Promise<Member 
 
 /** Holds the account still, so that a double tap or a deletion cannot cross its joining. */
 export async function lockApplicant(tx: Queryable, userId: string): Promise<void> {
-  const [user] = await tx
-    .select({ role: users.role })
-    .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for('no key update');
-  const { role } = found(user, 'unauthenticated');
+  const { role } = await lockUser(tx, userId);
   // Staff would be reviewing, and picking candidates for, themselves.
-  if (role === 'admin' || role === 'consultant') throw new ApiError('staff_cannot_hire');
+  if (isStaffRole(role)) throw new ApiError('staff_cannot_hire');
 }
 
 /** The account has one name, which a seeker profile beside the membership is also found by. */

@@ -17,9 +17,16 @@ async function removeFiles({ db, storage }: Platform, keys: string[]): Promise<v
 async function removeUnattached(platform: Platform, which: SQL): Promise<void> {
   const removeAt = platform.clock.now().toISOString();
   const keys = await platform.db.transaction(async (tx) => {
+    // One that is being attached is locked. The rest are judged by a later statement, which sees every commit.
+    const idle = await tx
+      .select({ path: media.path })
+      .from(media)
+      .where(which)
+      .for('update', { skipLocked: true });
+    const paths = idle.map(({ path }) => path);
     const removed = await tx
       .delete(media)
-      .where(and(which, not(isAttached())))
+      .where(and(inArray(media.path, paths), not(isAttached())))
       .returning();
     const keys = removed.flatMap(({ path, thumbPath }) => [path, thumbPath]);
     if (keys.length > 0) await tx.insert(looseFiles).values(keys.map((key) => ({ key, removeAt })));

@@ -7,7 +7,7 @@ import { eq, inArray, sum } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/ApiError';
 import type { Platform } from '../../platform/platform';
-import { users } from '../accounts/tables';
+import { lockUser } from '../accounts/users';
 import { blankThumbnail, convertImage, thumbnailOf, type Jpeg, type Size } from './images';
 import type { Received } from './receive';
 import { looseFiles, media, type Upload } from './tables';
@@ -73,11 +73,7 @@ export function storeUpload(
     try {
       await db.transaction(async (tx) => {
         // Uploads that end together take turns, so the quota holds.
-        await tx
-          .select({ id: users.id })
-          .from(users)
-          .where(eq(users.id, ownerId))
-          .for('no key update');
+        await lockUser(tx, ownerId);
         await requireRoom(tx, ownerId, upload.bytes + upload.thumbBytes);
         await tx.insert(media).values(upload);
         await tx.delete(looseFiles).where(inArray(looseFiles.key, keys));

@@ -4,7 +4,7 @@ import type { Queryable } from '../../platform/database/database';
 import { invalid } from '../../platform/http/ApiError';
 import { media, type Upload } from './tables';
 
-/** For every field that takes a media path. */
+/** For every field that takes a media path. The upload cannot be removed until the transaction ends. */
 export async function requireOwnUpload(
   db: Queryable,
   userId: string,
@@ -15,7 +15,8 @@ export async function requireOwnUpload(
   const [upload] = await db
     .select()
     .from(media)
-    .where(and(eq(media.path, path), eq(media.ownerId, userId)));
+    .where(and(eq(media.path, path), eq(media.ownerId, userId)))
+    .for('key share');
   if (!upload) throw invalid({ [field]: { code: 'notYourUpload' } });
   if (kind && upload.kind !== kind)
     throw invalid({ [field]: { code: 'wrongType', values: { expected: kind } } });

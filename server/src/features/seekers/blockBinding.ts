@@ -3,6 +3,13 @@ import { and, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import { namedBlocks } from './tables';
 
+const BINDING_LOCK = sql`hashtextextended('block binding', 0)`;
+
+/** Blocks and approvals take turns, or a block and the approval that it waits for could each miss the other. */
+export async function holdOffApprovals(tx: Queryable): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock_shared(${BINDING_LOCK})`);
+}
+
 /** The form in which a typed name or code is compared with an institution's. */
 export function blockKey(nameOrCode: string): string {
   return compact(foldText(nameOrCode)).replaceAll('-', '');
@@ -29,6 +36,7 @@ export async function bindBlocks(
   { id, name, creditCode }: { id: string; name: string; creditCode: string },
   now: string,
 ): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(${BINDING_LOCK})`);
   const namesIt = inArray(namedBlocks.key, [blockKey(name), blockKey(creditCode)]);
   const related = withSameCodes([id]);
   await tx.execute(sql`

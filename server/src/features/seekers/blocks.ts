@@ -9,7 +9,7 @@ import { ApiError, invalid } from '../../platform/http/ApiError';
 import { pastCursor, toPage } from '../../platform/http/cursor';
 import { announceBlock } from '../chat/standing';
 import { institutions } from '../institutions/tables';
-import { blockKey, withSameCodes } from './blockBinding';
+import { blockKey, holdOffApprovals, withSameCodes } from './blockBinding';
 import { blocks, namedBlocks } from './tables';
 
 export interface NewBlocks {
@@ -53,6 +53,7 @@ export async function addBlocks(
   now: string,
 ): Promise<string[]> {
   if (institutionIds.length + names.length === 0) return [];
+  await holdOffApprovals(tx);
   const ids = [...institutionIds, ...(await addNames(tx, seekerId, names, now))];
   const { rows } = await tx.execute<{ id: string }>(sql`
     insert into blocks (seeker_id, institution_id, created_at)
@@ -63,6 +64,15 @@ export async function addBlocks(
     (await tx.$count(namedBlocks, isWaiting(seekerId)));
   if (total > limits.blocks) throw new ApiError('too_many_blocks', { limit: limits.blocks });
   return rows.map(({ id }) => id);
+}
+
+export async function hasBlocked(
+  db: Queryable,
+  seekerId: string,
+  institutionId: string,
+): Promise<boolean> {
+  const hers = and(eq(blocks.seekerId, seekerId), eq(blocks.institutionId, institutionId));
+  return (await db.$count(blocks, hers)) > 0;
 }
 
 async function allExist(db: Queryable, ids: string[]): Promise<boolean> {

@@ -3,6 +3,7 @@ import { foldText } from '@art-jobs/contract/typed';
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import type { Platform } from '../../platform/platform';
+import { lockUser } from '../accounts/users';
 import { facetKey, keysOfText } from '../jobs/searchKeys';
 import { seekers } from './tables';
 
@@ -45,6 +46,7 @@ export function editSeeker<Result>(
   edit: (tx: Queryable) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
     const updatedAt = clock.now().toISOString();
     await tx.update(seekers).set({ updatedAt }).where(eq(seekers.userId, userId));
     const result = await edit(tx);

@@ -1,6 +1,7 @@
 import { salaryProblems } from '@art-jobs/contract/salary';
 import type { Onboarding, SeekerChange } from '@art-jobs/contract/seekers/inputs';
 import type { SeekerProfile } from '@art-jobs/contract/seekers/profile';
+import { isStaffRole } from '@art-jobs/contract/vocabulary';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import type { Context } from '../../platform/feature';
@@ -31,7 +32,7 @@ export async function saveOnboarding(
   { userId, role }: Pick<Viewer, 'userId' | 'role'>,
   { displayName, blockedInstitutionIds = [], blockedNames, ...fields }: Onboarding,
 ): Promise<SeekerProfile> {
-  if (role === 'admin' || role === 'consultant') throw new ApiError('staff_role_fixed');
+  if (isStaffRole(role)) throw new ApiError('staff_role_fixed');
   await requireBlockable(context.db, blockedInstitutionIds, 'blockedInstitutionIds');
   const now = context.clock.now().toISOString();
   const { profile, blocked } = await editSeeker(context, userId, async (tx) => {
