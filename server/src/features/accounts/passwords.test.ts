@@ -1,10 +1,15 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { verify } from '@node-rs/argon2';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { TEST_PASSWORD } from '../../testing/fixtures';
 import { createTestClient } from '../../testing/testClient';
 import { HOUR, MINUTE } from '../../testing/testClock';
 import { startTestServer } from '../../testing/testServer';
 import { addAdmin, createAdminSetupLink } from './admins';
 import { issueLink } from './oneTimeLinks';
+import { sessions } from './tables';
+
+vi.mock('@node-rs/argon2', { spy: true });
 
 let server;
 beforeAll(async () => void (server = await startTestServer()));
@@ -125,4 +130,15 @@ test('a reset link works once, for a day, and ends the sessions', async () => {
   const token = await issueLink(server.context, 'passwordReset', user.id);
   expect([(await reset(token)).status, (await reset(token)).status]).toEqual([200, 404]);
   expect((await user.send('GET /me')).status).toBe(401);
+});
+
+test('a sign-in with the old password that crosses a change gets no session', async () => {
+  const user = await server.user();
+  const body = { currentPassword: TEST_PASSWORD, newPassword: 'a newer password' };
+  vi.mocked(verify).mockImplementationOnce(async () => {
+    await user.call('PUT /me/password', { body });
+    return true;
+  });
+  expect((await signIn(user.email, TEST_PASSWORD)).status).toBe(401);
+  expect(await server.context.db.$count(sessions, eq(sessions.userId, user.id))).toBe(1);
 });

@@ -10,7 +10,7 @@ import type { Viewer } from '../../platform/http/viewer';
 import { randomToken } from '../../platform/tokens';
 import { redeemLink, revokeLinks } from './oneTimeLinks';
 import { updateUser } from './profile';
-import { endUserSessions, startSession, type SessionContext } from './sessions';
+import { endUserSessions, signOut, startSession, type SessionContext } from './sessions';
 import { users } from './tables';
 import { createUser, findUserByEmail } from './users';
 
@@ -81,7 +81,11 @@ export function createPasswordService(context: Context): PasswordService {
       const user = await findUserByEmail(db, email);
       const matches = await isRight(email, address, password, user?.passwordHash);
       if (!user || !matches) throw new ApiError('wrong_credentials');
-      return startSession(context, user);
+      const session = await startSession(context, user);
+      // A change made during the slow check ended the other sessions before this one existed.
+      if ((await readUser(user.id)).passwordHash === user.passwordHash) return session;
+      await signOut(context, session.refreshToken);
+      throw new ApiError('wrong_credentials');
     },
     async change(viewer, { currentPassword, newPassword }, address) {
       const { email, passwordHash } = await readUser(viewer.userId);

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { createTestClient } from '../../testing/testClient';
 import { DAY, MINUTE } from '../../testing/testClock';
 import { startTestServer } from '../../testing/testServer';
@@ -60,6 +60,20 @@ test("sign-out ends that session's requests and socket at once, and no other", a
   expect((await user.send('GET /me')).status).toBe(200);
   expect(otherSocket.connected).toBe(true);
   otherSocket.close();
+});
+
+test('a socket whose session ends during its handshake does not stay', async () => {
+  const session = await newSession();
+  const { pool } = server.context;
+  const query = pool.query.bind(pool);
+  const spy = vi.spyOn(pool, 'query').mockImplementationOnce(async (...args) => {
+    const beforeSignOut = await query(...args);
+    await server.signedOut.call('POST /auth/logout', { body: session });
+    return beforeSignOut;
+  });
+  const socket = await clientOf(session).connect();
+  spy.mockRestore();
+  await expect.poll(() => socket.connected, { timeout: 10_000 }).toBe(false);
 });
 
 test('a socket whose session ended unannounced is closed by the repair', async () => {

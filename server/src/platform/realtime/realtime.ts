@@ -54,7 +54,13 @@ export function createRealtime(
       next(Object.assign(new Error(refusal.message), { data: refusal.details }));
     }
   });
-  io.on('connection', (socket) => void socket.join([socket.data.userId, socket.data.sessionId]));
+  io.on('connection', (socket) => {
+    void socket.join([socket.data.userId, socket.data.sessionId]);
+    // A session that ended during the handshake had no socket in its room to close.
+    authenticate(socket.handshake.auth.token).catch((error: unknown) => {
+      if (toApiError(error, platform.log).code === 'unauthenticated') socket.conn.close();
+    });
+  });
 
   return {
     io,
