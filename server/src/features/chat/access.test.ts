@@ -117,6 +117,32 @@ test('a block closes the chat for the employer alone, and looks like any close',
   await employer.say('您好');
 });
 
+test.each([
+  ['hides', (her) => her.call('PATCH /me/seeker', { body: { visible: false } })],
+  ['blocks', (her, params) => her.call('PUT /me/blocks/:institutionId', { params })],
+])('a chat that was opened but never written in is gone once she %s', async (_how, withdraw) => {
+  const [her, owner] = [await server.seeker(), await server.employer()];
+  const { id } = await owner.call('POST /conversations', { body: { seekerId: her.id } });
+  const employer = await joinChat(owner, id);
+  expect((await owner.call('GET /conversations')).items).toHaveLength(1);
+
+  await withdraw(her, { institutionId: owner.institutionId });
+  expect(await owner.call('GET /conversations')).toEqual({ items: [], nextCursor: null });
+  expect((await owner.refused('GET /conversations/:id', { params: { id } })).status).toBe(404);
+  expect(await employer.failToSay('您好')).toMatchObject(CLOSED);
+  expect(await employer.failToSay(INVITE)).toMatchObject(CLOSED);
+});
+
+test('a chat that has begun goes on after she hides', async () => {
+  const [her, owner] = [await server.seeker(), await server.employer()];
+  const { id } = await owner.call('POST /conversations', { body: { seekerId: her.id } });
+  const employer = await joinChat(owner, id);
+  await employer.say('您好');
+  await her.call('PATCH /me/seeker', { body: { visible: false } });
+  expect((await employer.say('还在看机会吗？')).seq).toBe(2);
+  expect((await employer.conversation()).closed).toBe(false);
+});
+
 test('a close stops both sides, and only the side that closed can reopen', async () => {
   const { id, seeker, employer } = await openChat(server);
   const invite = await employer.say(INVITE);

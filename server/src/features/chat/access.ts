@@ -3,6 +3,7 @@ import type { ErrorCode } from '@art-jobs/contract/errors';
 import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
 import { ApiError, found } from '../../platform/http/ApiError';
+import { seekerVisibleTo, type Onlooker } from '../visibility/visibility';
 import { conversations, type ConversationRow } from './tables';
 
 export type Pair = Pick<ConversationRow, 'seekerId' | 'employerId'>;
@@ -23,7 +24,7 @@ export function peerOf({ seekerId, employerId }: Pair, userId: string): string {
   return seekerId === userId ? employerId : seekerId;
 }
 
-/** This and the next are conditions on `conversations`, which the query must hold under that name. */
+/** This and the next two are conditions on `conversations`, which the query must hold under that name. */
 export function takesPart(userId: SQLWrapper | string): SQL<boolean> {
   return sql`${userId} in (conversations.seeker_id, conversations.employer_id)`;
 }
@@ -31,6 +32,19 @@ export function takesPart(userId: SQLWrapper | string): SQL<boolean> {
 export const isBlocked = sql<boolean>`exists (select from blocks
   where blocks.seeker_id = conversations.seeker_id
     and blocks.institution_id = conversations.institution_id)`;
+
+/** Until its first message a chat has not begun, and lasts only while the employer may see her. */
+export function hasLapsedFor(onlooker: Onlooker<SQLWrapper | string>): SQL<boolean> {
+  return sql`(conversations.last_seq = 0 and (select ${seekerVisibleTo(onlooker)}
+    from seekers where seekers.user_id = conversations.seeker_id) is not true)`;
+}
+
+const itsEmployer: Onlooker<SQL> = {
+  userId: sql`conversations.employer_id`,
+  role: 'employer',
+  // The institution's own standing has its own refusals.
+  membership: { institutionId: sql`conversations.institution_id`, isVerified: true },
+};
 
 const worksThere = (column: string): SQL =>
   sql.raw(`(select members.institution_id from members where members.user_id = conversations.${column})
@@ -49,7 +63,7 @@ export function writeRefusal(userId: SQLWrapper | string): SQL<ErrorCode | null>
       or not (${isPresent('seeker_id')}) or not (${isPresent('employer_id')})
       or not (${worksThere('employer_id')}) or ${worksThere('seeker_id')} then 'conversation_closed'
     when conversations.seeker_id = ${userId} then null
-    when ${isBlocked} then 'conversation_closed'
+    when ${isBlocked} or ${hasLapsedFor(itsEmployer)} then 'conversation_closed'
     else (select case
         when sender_home.suspended_at is not null then 'institution_suspended'
         when sender_home.verify_state <> 'approved' then 'not_verified'

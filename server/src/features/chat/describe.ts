@@ -2,7 +2,7 @@ import type { Message } from '@art-jobs/contract/chat/messages';
 import { otherSide } from '@art-jobs/contract/chat/rules';
 import type { ChatJob, Conversation } from '@art-jobs/contract/chat/schemas';
 import { matchScore } from '@art-jobs/contract/jobs/match';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/feature';
 import { found } from '../../platform/http/ApiError';
 import type { Viewer } from '../../platform/http/viewer';
@@ -12,7 +12,15 @@ import { institutions, members } from '../institutions/tables';
 import { shownJobState } from '../jobs/summaries';
 import { jobs } from '../jobs/tables';
 import { readSeekerCards } from '../seekers/cards';
-import { haveBothWritten, isBlocked, peerOf, sideOf, takesPart, writeRefusal } from './access';
+import {
+  hasLapsedFor,
+  haveBothWritten,
+  isBlocked,
+  peerOf,
+  sideOf,
+  takesPart,
+  writeRefusal,
+} from './access';
 import { messageColumns } from './history';
 import { conversations, messages } from './tables';
 
@@ -23,7 +31,8 @@ const messageJson = sql`json_build_object(${sql.join(
   sql`, `,
 )})`;
 
-function selectFacts({ db, clock }: Context, userId: string, ids: string[]) {
+function selectFacts({ db, clock }: Context, viewer: Viewer, ids: string[]) {
+  const { userId } = viewer;
   const { id, seekerId, employerId, institutionId, jobId, lastSeq } = conversations;
   const peerId = sql`case when ${seekerId} = ${userId} then ${employerId} else ${seekerId} end`;
   const { title, type, discipline, city, salaryMin, salaryMax, publishedAt } = jobs;
@@ -54,7 +63,7 @@ function selectFacts({ db, clock }: Context, userId: string, ids: string[]) {
     .innerJoin(institutions, eq(institutions.id, institutionId))
     .leftJoin(jobs, eq(jobs.id, jobId))
     .leftJoin(applications, and(eq(applications.seekerId, seekerId), eq(applications.jobId, jobId)))
-    .where(and(inArray(id, ids), takesPart(userId)));
+    .where(and(inArray(id, ids), takesPart(userId), not(hasLapsedFor(viewer))));
 }
 
 /** The caller's conversations among these, by id, in two queries however many there are. */
@@ -65,7 +74,7 @@ export async function describeConversations(
 ): Promise<Map<string, Conversation>> {
   if (ids.length === 0) return new Map();
   const { userId } = viewer;
-  const facts = await selectFacts(context, userId, ids);
+  const facts = await selectFacts(context, viewer, ids);
   const peerSeekerIds = facts.map(({ row }) => row.seekerId).filter((id) => id !== userId);
   const cards = await readSeekerCards(context, viewer, peerSeekerIds);
 

@@ -4,11 +4,12 @@ import type { Side } from '@art-jobs/contract/chat/vocabulary';
 import { id } from '@art-jobs/contract/fields';
 import type { Page } from '@art-jobs/contract/paging';
 import { searchWords } from '@art-jobs/contract/typed';
-import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../platform/feature';
 import { cursorTime, decodeCursor, toPage } from '../../platform/http/cursor';
 import type { Viewer } from '../../platform/http/viewer';
+import { hasLapsedFor } from './access';
 import { describeConversations } from './describe';
 import { conversations } from './tables';
 
@@ -63,6 +64,7 @@ export async function listInbox(
           eq(conversations[`${side}Id`], viewer.userId),
           past && sql`(${pinned}, ${at}, ${rowId}) < (${past[0]}, ${past[1]}, ${past[2]})`,
           passesFilters(side, context.clock.now(), query),
+          side === 'employer' ? not(hasLapsedFor(viewer)) : undefined,
         ),
       )
       .orderBy(desc(pinned), desc(at), desc(rowId))

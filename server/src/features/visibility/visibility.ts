@@ -5,9 +5,11 @@ import type { Viewer } from '../../platform/http/viewer';
 import { seekers } from '../seekers/tables';
 
 /** Who is looking. A consultant inside a request looks as its institution's member would. */
-export type Onlooker = Pick<Viewer, 'userId' | 'role'> & {
-  membership: Pick<NonNullable<Viewer['membership']>, 'institutionId' | 'isVerified'> | null;
-};
+export interface Onlooker<Id = string> {
+  userId: Id;
+  role: Viewer['role'];
+  membership: { institutionId: Id; isVerified: boolean } | null;
+}
 
 /** Rule 3: she blocks the institution or works there. */
 export function shutsOut(
@@ -25,7 +27,11 @@ export function shutsOut(
  * The one rule for every surface that shows a seeker, as a condition on the `seekers` table, which
  * the query must hold under that name. The first `when` that fits wins. docs/privacy.md lists them.
  */
-export function seekerVisibleTo({ userId, role, membership }: Onlooker): SQL<boolean> {
+export function seekerVisibleTo({
+  userId,
+  role,
+  membership,
+}: Onlooker<SQLWrapper | string>): SQL<boolean> {
   const her = sql`seekers.user_id`;
   const institutionId = membership?.institutionId ?? null;
   return sql`(case
