@@ -19,6 +19,7 @@ import { Text } from '@/components/ui/Text';
 import { useVerificationForm } from '@/lib/features/institutions/useVerificationForm';
 import { disciplineChoices } from '@/lib/format/choices';
 import { useTranslation } from '@/lib/i18n';
+import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 import { ApplicantFields } from './ApplicantFields';
 import { RejectionNotice } from './VerificationStatus';
 
@@ -31,6 +32,7 @@ interface VerificationFormProps {
 export function VerificationForm({ institution, onClose }: VerificationFormProps): ReactElement {
   const { t } = useTranslation();
   const form = useVerificationForm(institution, onClose);
+  useHardwareBack(onClose);
   const { control } = form;
   const code = creditCode.safeParse(useWatch({ control, name: 'creditCode' })).data;
   const latest = institution?.submission;
