@@ -4,7 +4,7 @@ import type { Context } from '../../platform/feature';
 import { ApiError, found } from '../../platform/http/ApiError';
 import type { SeekerViewer } from '../../platform/http/viewer';
 import { requireHiringJob } from '../jobs/summaries';
-import { blocks } from '../seekers/tables';
+import { hasBlocked } from '../seekers/blocks';
 import { announceApplications } from './moves';
 import { readApplications, withJobCards } from './reading';
 import { applications } from './tables';
@@ -25,8 +25,7 @@ export async function applyToJob(
     if (institutionId === viewer.membership?.institutionId) {
       throw new ApiError('apply_own_institution');
     }
-    const block = and(eq(blocks.seekerId, seekerId), eq(blocks.institutionId, institutionId));
-    if ((await tx.$count(blocks, block)) > 0)
+    if (await hasBlocked(tx, seekerId, institutionId))
       throw new ApiError('apply_blocked', { institutionId });
 
     const now = clock.now().toISOString();
