@@ -15,6 +15,9 @@ export function LearningFacts({ item }: { item: LearningItem }): ReactElement {
           item.timing === 'today' ? t('learning.today') : formatDate(parseISO(item.publishDate))
         }
       />
+      {item.timing === 'scheduled' && (
+        <Badge tone="warning" label={t('admin.learning.scheduled')} />
+      )}
       {item.discipline && <Badge label={t(`discipline.${item.discipline}`)} />}
       {item.videoUrl && <Badge icon="play" label={t('learning.video')} />}
       {item.readAt && <Badge tone="success" icon="checkmark" label={t('learning.read')} />}

@@ -1,0 +1,9 @@
+export { AdminConsoleScreen as AdminConsole } from '../staff/AdminConsoleScreen';
+export { AdminInstitutionsScreen as AdminInstitutions } from '../staff/AdminInstitutionsScreen';
+export { AdminLearningScreen as AdminLearning } from '../staff/AdminLearningScreen';
+export { AdminLearningFormScreen as AdminLearningForm } from '../staff/AdminLearningFormScreen';
+export { AdminLogScreen as AdminLog } from '../staff/AdminLogScreen';
+export { AdminNewConsultantScreen as AdminNewConsultant } from '../staff/AdminNewConsultantScreen';
+export { AdminReportsScreen as AdminReports } from '../staff/AdminReportsScreen';
+export { AdminTicketsScreen as AdminTickets } from '../staff/AdminTicketsScreen';
+export { AdminUsersScreen as AdminUsers } from '../staff/AdminUsersScreen';
