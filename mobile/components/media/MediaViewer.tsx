@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { MediaKind } from '@art-jobs/contract/vocabulary';
 import { useRef, useState, type ReactElement } from 'react';
 import { Modal, ScrollView, View, type GestureResponderEvent } from 'react-native';
@@ -91,6 +92,7 @@ export function MediaViewer({ items, startAt = 0, onClose }: MediaViewerProps): 
       aria-label={t('media.viewer')}
       onRequestClose={onClose}
     >
+      <StatusBar style="light" />
       <View className="flex-1 bg-black" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="flex-row justify-end p-2">
           <IconButton icon="close" color="on-primary" label={t('common.close')} onPress={onClose} />

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalLayer } from './ModalLayer';
 
 interface OverlayProps {
   label: string;
@@ -17,14 +18,7 @@ export function Overlay({ label, onClose, kind, tall, children }: OverlayProps):
   const { bottom } = useSafeAreaInsets();
   const sheet = kind === 'sheet';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onClose={onClose}>
       <View
         className={clsx(
           'flex-1 items-center bg-black/50',
@@ -43,6 +37,6 @@ export function Overlay({ label, onClose, kind, tall, children }: OverlayProps):
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -48,13 +48,13 @@ function OpenSheet({ onClose, title, children, footer, tall = false }: SheetProp
       enableDynamicSizing={!tall}
       snapPoints={tall ? fullHeight : undefined}
       topInset={insets.top + 24}
-      bottomInset={keyboardHeight}
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 24 }}
       handleIndicatorStyle={{ backgroundColor: colors.outline }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal style={{ paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom }}>
+        {/* The sheet grows with this padding. It would ignore a `bottomInset` that changes while open. */}
+        <View aria-modal style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) }}>
           <SheetHeader title={title} onClose={onClose} />
           <View className="gap-4 px-4 pb-4">{children}</View>
           <SheetFooter>{footer}</SheetFooter>

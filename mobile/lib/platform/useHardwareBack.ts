@@ -1,17 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While the screen is in front, Android's back button calls `onBack` instead of leaving it. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const latest = useRef(onBack);
+  useEffect(() => {
+    latest.current = onBack;
+  });
+  // The newest listener is asked first, so listening anew would take the button from an open sheet.
   useFocusEffect(
     useCallback(() => {
-      if (!onBack || Platform.OS !== 'android') return undefined;
+      if (Platform.OS !== 'android') return undefined;
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
+        latest.current?.();
+        return latest.current !== undefined;
       });
       return () => listener.remove();
-    }, [onBack]),
+    }, []),
   );
 }
