@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { usePagedQuery } from '@/lib/api/usePagedQuery';
 import { formatDate, formatDateTime } from '@/lib/format/time';
 import { useTranslation } from '@/lib/i18n';
 
-/** The limit on unused invites keeps them to one page. */
+/** Heads the list of members. The limit on unused invites keeps them to one page. */
 export function UnusedInvites(): ReactElement | null {
   const { t } = useTranslation();
   const { items } = usePagedQuery('GET /me/institution/invites', {}, { persist: true });
@@ -17,7 +18,7 @@ export function UnusedInvites(): ReactElement | null {
   });
   if (!items?.length) return null;
   return (
-    <View className="pb-4">
+    <View className="gap-4">
       <Section title={t('institutions.colleagues.unused')}>
         <ListGroup>
           {items.map(({ id, createdAt, expiresAt }) => (
@@ -39,6 +40,9 @@ export function UnusedInvites(): ReactElement | null {
           ))}
         </ListGroup>
       </Section>
+      <Text role="heading" aria-level={2} variant="subheading" className="pb-2">
+        {t('institutions.colleagues.members')}
+      </Text>
     </View>
   );
 }
