@@ -64,7 +64,7 @@ export async function confirm({
         {title}
       </Text>
       {message ? (
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" className="max-w-full text-center">
           {message}
         </Text>
       ) : null}
