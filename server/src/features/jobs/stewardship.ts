@@ -20,12 +20,19 @@ export async function handOverJobs(
     .where(and(eq(jobs.institutionId, institutionId), eq(jobs.postedBy, fromUserId)));
 }
 
-export async function closeJobsOf(tx: Queryable, now: Date, institutionId: string): Promise<void> {
+/** All of an institution's open jobs, or one member's. */
+export async function closeJobsOf(
+  tx: Queryable,
+  now: Date,
+  institutionId: string,
+  postedBy?: string,
+): Promise<void> {
   await lockInstitution(tx, institutionId);
+  const isTheirs = postedBy ? eq(jobs.postedBy, postedBy) : undefined;
   await tx
     .update(jobs)
     .set({ state: 'closed', updatedAt: now.toISOString() })
-    .where(and(eq(jobs.institutionId, institutionId), eq(jobs.state, 'open')));
+    .where(and(eq(jobs.institutionId, institutionId), eq(jobs.state, 'open'), isTheirs));
   await relistJobs(tx, institutionId);
 }
 

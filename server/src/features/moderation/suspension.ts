@@ -9,8 +9,9 @@ import { endUserSessions } from '../accounts/sessions';
 import { announceSuspension } from '../chat/standing';
 import { releaseClaims } from '../consultants/claims';
 import { lockInstitution } from '../institutions/standing';
-import { institutions } from '../institutions/tables';
+import { institutions, members } from '../institutions/tables';
 import { relistJobs } from '../jobs/listings';
+import { closeJobsOf } from '../jobs/stewardship';
 import { logStaffAction } from './logStaffAction';
 import { readManagedUser } from './users';
 
@@ -42,6 +43,9 @@ export async function setUserSuspended(
   if (!suspended) return undefined;
   await revokeLinks(tx, userId);
   await releaseClaims(tx, userId);
+  // "Chat now" goes to a job's poster, who can no longer answer.
+  const [member] = await tx.select().from(members).where(eq(members.userId, userId));
+  if (member) await closeJobsOf(tx, now, member.institutionId, userId);
   return (context) => endUserSessions(context, userId);
 }
 

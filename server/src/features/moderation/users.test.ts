@@ -136,3 +136,12 @@ test('the badges count what waits', async () => {
     tickets: before.tickets + 1,
   });
 });
+
+test("suspending a recruiter closes her jobs, and not her colleague's", async () => {
+  const owner = await server.employer({ name: '停用测试琴行' });
+  const recruiter = await addColleague(server, owner);
+  const [kept] = [await server.job(owner), await server.job(recruiter)];
+  await setSuspended(recruiter, true);
+  const { items } = await owner.call('GET /jobs', { query: { q: '停用测试' } });
+  expect(items.map(({ id }) => id)).toEqual([kept.id]);
+});
