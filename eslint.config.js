@@ -56,7 +56,7 @@ export default defineConfig(
     files: ['mobile/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  neverImport(['contract/**/*.ts'], ['@art-jobs/server/*', '@/*', 'node:*']),
+  neverImport(['contract/src/**/*.ts'], ['@art-jobs/server/*', '@/*', 'node:*']),
   neverImport(['server/**/*.ts'], ['@/*']),
   neverImport(['mobile/**/*.{ts,tsx}'], ['@art-jobs/server/*']),
 );

@@ -1,5 +1,5 @@
-import { routeTable } from '@art-jobs/server/platform/http/routeTable';
-import { startTestServer } from '@art-jobs/server/testing/testServer';
+import { routeTable, type RouteEntry } from '@art-jobs/server/platform/http/routeTable';
+import { startTestServer, type TestServer } from '@art-jobs/server/testing/testServer';
 import { vi } from 'vitest';
 import { castOf } from '../../../bench/api/cast';
 import { seedInstall } from '../../../bench/api/seed';
@@ -9,7 +9,23 @@ const stories = Object.values(
 ).flatMap(Object.values);
 const realFetch = fetch;
 
-export function send(url, { method, token, body }) {
+interface Call {
+  route: RouteEntry;
+  url: URL;
+  method: string;
+  token: string | null;
+  body: RequestInit['body'];
+}
+
+interface Walk {
+  server: TestServer;
+  play(beforeCall: (call: Call) => unknown): Promise<void>;
+}
+
+export function send(
+  url: URL,
+  { method, token, body }: Pick<Call, 'method' | 'token' | 'body'>,
+): Promise<Response> {
   const headers = {
     ...(token && { authorization: token }),
     ...(typeof body === 'string' && { 'content-type': 'application/json' }),
@@ -25,7 +41,7 @@ function routeOf(method, { pathname }) {
 }
 
 /** A small install on which the benchmark's stories, which make a valid call to every route, can be played. */
-export async function startWalk() {
+export async function startWalk(): Promise<Walk> {
   const codes = new Map();
   const server = await startTestServer({
     sms: { sendCode: async (phone, code) => void codes.set(phone.slice(-11), code) },

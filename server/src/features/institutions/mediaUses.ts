@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
+import type { Viewer } from '../../platform/http/viewer';
 import type { MediaUse } from '../media/MediaUse';
 
 function isLicence(path: SQL, institutionId?: string): SQL {
@@ -14,7 +15,7 @@ function isLicence(path: SQL, institutionId?: string): SQL {
 export const institutionsMediaUses: MediaUse[] = [
   {
     holds: (path) => isLicence(path),
-    opensTo({ role, membership }, path) {
+    opensTo({ role, membership }: Viewer, path: SQL): SQL {
       if (role === 'admin') return isLicence(path);
       return membership ? isLicence(path, membership.institutionId) : sql`false`;
     },
