@@ -43,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
                 navigation.navigate(name);
               }}
-              className="min-h-14 grow basis-0 flex-col-reverse items-center justify-center gap-0.5 pb-1.5 pt-2 active:opacity-60 web:min-w-fit"
+              className="min-h-14 grow basis-0 flex-col-reverse items-center justify-center gap-0.5 px-0.5 pb-1.5 pt-2 active:opacity-60 web:min-w-fit"
             >
               {/* The label comes first, so that the count reads after it. */}
               <Text

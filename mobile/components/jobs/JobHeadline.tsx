@@ -38,8 +38,8 @@ export function JobHeadline({ job, byline, badge, date, mark }: JobHeadlineProps
           </Text>
         ) : null}
       </View>
-      <View className="flex-row items-start gap-2">
-        <Text tone="muted" className="flex-1">
+      <View className="flex-row flex-wrap items-start gap-x-2 gap-y-1">
+        <Text tone="muted" className="shrink grow basis-3/5">
           {[byline, formatCity(job.city), t(`jobType.${job.type}`)].join(' · ')}
         </Text>
         {mark}

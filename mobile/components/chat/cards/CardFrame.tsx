@@ -65,7 +65,7 @@ export function CardFrame({
       {actions.map(
         (row) =>
           row && (
-            <View key={row[0]?.label} className="flex-row border-t border-line">
+            <View key={row[0]?.label} className="flex-row flex-wrap border-t border-line">
               {row.map(({ label, onPress, tone = 'link' }, index) => (
                 <Pressable
                   key={label}

@@ -92,7 +92,7 @@ function InboxRowView({ conversation }: { conversation: Conversation }): ReactEl
             <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
               {job.title}
             </Text>
-            <Text variant="tag" tone="link">
+            <Text variant="tag" tone="link" className="shrink-0">
               {formatSalary(job)}
             </Text>
           </View>

@@ -75,7 +75,13 @@ function MessageListView({ conversation }: { conversation: KnownConversation }):
     );
   }
   return (
-    <View role="group" aria-label={t('chat.thread.label', { name })} className="flex-1">
+    <View
+      role="group"
+      aria-label={t('chat.thread.label', { name })}
+      // The keyboard, or a draft of several lines, must not cover the newest messages.
+      onLayout={() => isAtEnd && scrollToEnd()}
+      className="flex-1"
+    >
       <FlashList
         ref={list}
         testID="messages"

@@ -32,16 +32,14 @@ export function PinnedJob({ conversation, job }: PinnedJobProps): ReactElement {
         onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
         className="min-h-11 flex-1 gap-0.5 px-3 py-2 active:opacity-70"
       >
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="shrink">
-            {job.title}
-          </Text>
-          {score !== null && <ScorePill score={score} />}
-        </View>
+        <Text variant="label" numberOfLines={1}>
+          {job.title}
+        </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="label" tone="link">
             {formatSalary(job)}
           </Text>
+          {score !== null && <ScorePill score={score} />}
           {job.state !== 'open' && <Badge label={t('chat.jobClosed')} tone="warning" />}
         </View>
       </Pressable>
