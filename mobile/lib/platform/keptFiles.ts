@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 // Keys are `<user id>/<name>`. The system empties the cache folder at will, but not this one.
-const fileOf = (key: string): File => new File(Paths.document, 'queued', key);
+export const fileOf = (key: string): File => new File(Paths.document, 'queued', key);
 
 /** Takes over a picked file, so that it outlives a restart. */
 export async function keepFile(key: string, uri: string): Promise<void> {
