@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 
 /** While the screen is in front, Android's back button calls `onBack` instead of leaving it. */
 export function useHardwareBack(onBack: (() => void) | undefined): void {
+  const isActive = onBack !== undefined;
   const latest = useRef(onBack);
   useEffect(() => {
     latest.current = onBack;
@@ -11,12 +12,12 @@ export function useHardwareBack(onBack: (() => void) | undefined): void {
   // The newest listener is asked first, so listening anew would take the button from an open sheet.
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'android') return undefined;
+      if (!isActive || Platform.OS !== 'android') return undefined;
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
         latest.current?.();
-        return latest.current !== undefined;
+        return true;
       });
       return () => listener.remove();
-    }, []),
+    }, [isActive]),
   );
 }
