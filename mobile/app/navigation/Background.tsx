@@ -35,6 +35,7 @@ export function Background(): ReactElement | null {
     <Fragment key={me.id}>
       <ProfileSync />
       {usesChat && parts.ChatHost && createElement(parts.ChatHost)}
+      {me.role === 'seeker' && parts.LearningPrefetch && createElement(parts.LearningPrefetch)}
     </Fragment>
   );
 }

@@ -30,7 +30,7 @@ export function ScreenHeader({
   return (
     <View className={clsx('min-h-14 flex-row items-center gap-1 pr-2', goBack ? 'pl-1' : 'pl-4')}>
       {goBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
-      <View className="flex-1 py-1">
+      <View className={clsx('flex-1', subtitle && !pushed ? 'py-3' : 'py-1.5')}>
         <Text role="heading" variant={pushed ? 'heading' : 'title'} numberOfLines={2}>
           {title}
         </Text>
