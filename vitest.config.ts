@@ -20,7 +20,7 @@ export default defineConfig({
     passWithNoTests: true,
     projects: [
       project('contract', { include: ['contract/src/**/*.test.ts'] }),
-      project('embedded', { include: SERVER_TESTS }),
+      project('embedded', { include: SERVER_TESTS, exclude: ['**/*.postgres.test.ts'] }),
       project('postgres', {
         include: lacks('The server tests on PostgreSQL', 'databaseUrl') ? [] : SERVER_TESTS,
         env: { TEST_STORE: 'postgres' },

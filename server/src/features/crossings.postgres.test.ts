@@ -4,7 +4,7 @@ import { waitFor } from '../testing/processes/child';
 import { startTestServer } from '../testing/testServer';
 
 // The embedded store has one connection, so its transactions never overlap.
-describe.skipIf(process.env.TEST_STORE !== 'postgres')('two changes that cross', () => {
+describe('two changes that cross', () => {
   let server;
   beforeAll(async () => {
     server = await startTestServer();

@@ -9,8 +9,7 @@ import { createTestClient, nextEvent } from '../../testing/testClient';
 import { startTestServer } from '../../testing/testServer';
 
 // The embedded store is for one process.
-const isSkipped =
-  process.env.TEST_STORE !== 'postgres' || lacks('The chat tests on two servers', 'redis');
+const isSkipped = lacks('The chat tests on two servers', 'redis');
 
 describe.skipIf(isSkipped)('two servers on one database', () => {
   const cleanups = createCleanups();
