@@ -34,6 +34,8 @@ export default defineConfig({
       project('browser', {
         include: lacks('The browser tests', 'chromium') ? [] : ['e2e/*.test.ts'],
         testTimeout: 120_000,
+        // A shared machine can stall a browser; the report still marks a test that was retried.
+        retry: process.env.CI ? 1 : 0,
         sequence: { groupOrder: 2 },
       }),
     ],

@@ -63,14 +63,21 @@ test('an expired token is refreshed once, and a second tab stays signed in', asy
   await other.goto('/settings');
   await expect(other.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
+  // A background request of either tab could otherwise be the one to meet the expiry.
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await other.route('**/api/**', (route) => released.then(() => route.continue()));
+  await page.goto('about:blank');
+
   const refreshes: string[] = [];
   recordRequests(page, '/api/auth/refresh', refreshes);
   app.server.clock.advance(16 * MINUTE);
   await Promise.all([
     page.waitForResponse((response) => response.url().includes('/api/jobs?') && response.ok()),
-    page.reload(),
+    page.goto('/'),
   ]);
   expect(refreshes).toHaveLength(1);
+  release();
 
   await press(other, /^Name/);
   await other.getByRole('textbox', { name: 'Name' }).fill('Lin Xi');
