@@ -7,40 +7,31 @@ interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values
   options: readonly Choice<unknown>[];
 }
 
-export function ChoiceField<Values extends FieldValues>({
+function ChipsField<Values extends FieldValues>({
+  Chips,
   control,
   name,
   options,
   ...look
-}: ChoiceFieldProps<Values>): ReactElement {
+}: ChoiceFieldProps<Values> & {
+  Chips: typeof ChoiceChips<unknown> | typeof MultiChoiceChips<unknown>;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field {...look} error={fieldState.error?.message}>
-      <ChoiceChips
-        label={look.label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <Chips label={look.label} options={options} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }
 
-export function MultiChoiceField<Values extends FieldValues>({
-  control,
-  name,
-  options,
-  ...look
-}: ChoiceFieldProps<Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Field {...look} error={fieldState.error?.message}>
-      <MultiChoiceChips
-        label={look.label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </Field>
-  );
+export function ChoiceField<Values extends FieldValues>(
+  props: ChoiceFieldProps<Values>,
+): ReactElement {
+  return <ChipsField {...props} Chips={ChoiceChips} />;
+}
+
+export function MultiChoiceField<Values extends FieldValues>(
+  props: ChoiceFieldProps<Values>,
+): ReactElement {
+  return <ChipsField {...props} Chips={MultiChoiceChips} />;
 }
