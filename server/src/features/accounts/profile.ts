@@ -7,6 +7,7 @@ import type { Viewer } from '../../platform/http/viewer';
 import type { Platform } from '../../platform/platform';
 import { institutions, members } from '../institutions/tables';
 import { mediaUrl } from '../media/links';
+import { factColumns } from '../seekers/cards';
 import { reindexSeeker } from '../seekers/editing';
 import { seekers } from '../seekers/tables';
 import { users } from './tables';
@@ -28,18 +29,7 @@ export async function readProfile(
         notifications: users.notifications,
         createdAt: users.createdAt,
       },
-      seeker: {
-        userId: seekers.userId,
-        discipline: seekers.discipline,
-        city: seekers.city,
-        yearsExp: seekers.yearsExp,
-        salaryMin: seekers.salaryMin,
-        salaryMax: seekers.salaryMax,
-        status: seekers.status,
-        bio: seekers.bio,
-        visible: seekers.visible,
-        updatedAt: seekers.updatedAt,
-      },
+      seeker: { ...factColumns, bio: seekers.bio, visible: seekers.visible },
       member: { title: members.title, isOwner: members.isOwner },
       institution: {
         id: institutions.id,
