@@ -138,6 +138,19 @@ test('an awkward but well-formed field of any route is never a fault', async () 
   expect(await faultsAmong(false, ({ status }) => status < 500)).toEqual([]);
 }, 180_000);
 
+test('an empty PATCH is valid, unless the route has just one field, which it then names', async () => {
+  const patches = [...calls.values()].filter(({ route }) => route.key.startsWith('PATCH'));
+  const refusals = {};
+  for (const call of patches) {
+    const { error } = await answerTo({ ...call, body: '{}' });
+    if (error?.code === 'invalid') refusals[call.route.key] = error.fields;
+  }
+  expect(refusals).toEqual({
+    'PATCH /applications/:id': { state: 'This is required' },
+    'PATCH /me/works/:id': { caption: 'This is required' },
+  });
+});
+
 test.each([
   ['broken JSON', { body: '{"displayName":' }, 400, /not a JSON object/],
   ['a list for a record', { body: '[]' }, 400, /body: Expected object/],

@@ -202,6 +202,31 @@ test("an institution keeps its jobs and its licence when the owner's account goe
   expect((await colleague.fetch(`/api/media/${licencePath}`)).status).toBe(200);
 });
 
+test("reports on a recruiter, and staff's log of her account, outlive it without her id", async () => {
+  const recruiter = await addColleague(server, await server.employer());
+  const victim = await server.seeker();
+  const { id, employer, jobId } = await openChat(server, { seeker: victim, employer: recruiter });
+  await employer.say('先转 500 押金');
+  const report = (targetType, targetId) =>
+    victim.call('POST /reports', { body: { targetType, targetId, category: 'fees' } });
+  const [onChat, onJob] = [await report('conversation', id), await report('job', jobId)];
+  await admin.call('POST /admin/users/:id/reset-link', { params: recruiter });
+  const [logged] = (await admin.call('GET /admin/log')).items;
+  await recruiter.call('DELETE /me');
+  await purge();
+
+  expect(await tablesHolding(recruiter.id)).toEqual(['conversations', 'messages']);
+  expect((await admin.call('GET /admin/log')).items[0]).toEqual({ ...logged, subject: null });
+  const { items } = await admin.call('GET /admin/reports');
+  expect(items).toMatchObject([
+    { id: onChat.id, user: null, evidence: { messages: [{}, { body: '先转 500 押金' }] } },
+    { id: onJob.id, user: null },
+  ]);
+  const body = { action: 'suspendInstitution' };
+  const resolved = await admin.call('POST /admin/reports/:id/resolve', { params: onChat, body });
+  expect(resolved.state).toBe('actioned');
+});
+
 test('a purge that fails halfway is finished by the next run', async () => {
   const her = await server.seeker();
   const upload = await server.image(her);

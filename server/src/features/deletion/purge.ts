@@ -4,6 +4,7 @@ import { users } from '../accounts/tables';
 import { purgeChatsOf } from '../chat/purge';
 import { forgetPoster } from '../jobs/stewardship';
 import { removeUploadsOf } from '../media/removal';
+import { forgetSubject } from '../moderation/purge';
 import { pendingPurges } from './tables';
 
 /** Each step is safe to repeat. Most of her rows go with her own, by their foreign keys. */
@@ -11,6 +12,7 @@ async function purge(platform: Platform, userId: string): Promise<void> {
   await platform.db.transaction(async (tx) => {
     await purgeChatsOf(tx, userId);
     await forgetPoster(tx, userId);
+    await forgetSubject(tx, userId);
     await tx.delete(users).where(eq(users.id, userId));
   });
   await removeUploadsOf(platform, userId);

@@ -36,6 +36,20 @@ test('a scheduled item is for admins only', async () => {
     expect((await seeker.refused(route, { params: { id } })).status).toBe(404);
 });
 
+test("a scheduled item's files open for admins only, until its day turns", async () => {
+  const { mediaPath, thumbPath } = await server.image(admin);
+  await addLearningItem(server, admin, { coverPath: mediaPath, publishDate: '2031-03-12' });
+  const statusesFor = (user: TestUser) =>
+    Promise.all(
+      [mediaPath, thumbPath].map(async (path) => (await user.fetch(`/api/media/${path}`)).status),
+    );
+  server.clock.freezeAt('2031-03-12T05:59:59+08:00');
+  expect(await statusesFor(seeker)).toEqual([404, 404]);
+  expect(await statusesFor(await server.user('admin'))).toEqual([200, 200]);
+  server.clock.advance(1000);
+  expect(await statusesFor(seeker)).toEqual([200, 200]);
+});
+
 test('a read mark is personal and keeps its first time, and the cover opens', async () => {
   const params = { id: (await publish('2031-02-01')).id };
   await seeker.call('PUT /learning/:id/read', { params });

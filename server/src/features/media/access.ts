@@ -28,15 +28,15 @@ async function signerOf(
 }
 
 async function rightOf(
-  { db }: Platform,
+  platform: Platform,
   viewer: Viewer | null,
   { share, requestId }: MediaCredentials,
 ): Promise<SQL> {
   const path = sql`media.path`;
   if (share) return inPortfolio(path, opensByLink(share, viewer));
   if (!viewer) throw new ApiError('unauthenticated');
-  if (!requestId) return isOpenTo(viewer);
-  return inPortfolio(path, seekerVisibleTo(await onlookerFor(db, viewer, requestId)));
+  if (!requestId) return isOpenTo(platform, viewer);
+  return inPortfolio(path, seekerVisibleTo(await onlookerFor(platform.db, viewer, requestId)));
 }
 
 /** Checked at every fetch. A file that is forbidden looks the same as one that does not exist. */

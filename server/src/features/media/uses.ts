@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Viewer } from '../../platform/http/viewer';
+import type { Platform } from '../../platform/platform';
 import { chatMediaUses } from '../chat/mediaUses';
 import { institutionsMediaUses } from '../institutions/mediaUses';
 import { learningMediaUses } from '../learning/mediaUses';
@@ -23,6 +24,7 @@ export function isAttached(): SQL<boolean> {
 }
 
 /** A condition on the `media` table. */
-export function isOpenTo(viewer: Viewer): SQL<boolean> {
-  return sql`(media.owner_id = ${viewer.userId} or ${inAnyUse((use, path) => use.opensTo(viewer, path))})`;
+export function isOpenTo(platform: Platform, viewer: Viewer): SQL<boolean> {
+  const isShown = inAnyUse((use, path) => use.opensTo(viewer, path, platform));
+  return sql`(media.owner_id = ${viewer.userId} or ${isShown})`;
 }

@@ -18,6 +18,12 @@ interface Subject {
   evidence: Evidence;
 }
 
+/** A job or a chat outlives its author's account. */
+async function unlessPurged(db: Queryable, userId: string): Promise<string | undefined> {
+  const [user] = await db.select({ id: users.id }).from(users).where(eq(users.id, userId));
+  return user?.id;
+}
+
 /** Each finds only what the reporter can see, since a report opens it to admins. */
 const subjectReaders: Record<
   ReportTarget,
@@ -28,10 +34,13 @@ const subjectReaders: Record<
       .select()
       .from(jobs)
       .where(and(eq(jobs.id, id), isNotNull(jobs.publishedAt)));
-    const { institutionId, title, description, requirements } = found(row);
+    const { institutionId, postedBy, title, description, requirements } = found(row);
     if (institutionId === reporter.membership?.institutionId) throw new ApiError('report_own');
-    // The poster is not stored as the subject: that would open her own seeker profile.
-    return { institutionId, evidence: { job: { title, description, requirements } } };
+    return {
+      subjectUserId: await unlessPurged(db, postedBy),
+      institutionId,
+      evidence: { job: { title, description, requirements } },
+    };
   },
   async seeker(db, reporter, id) {
     if (id === reporter.userId) throw new ApiError('report_own');
@@ -48,14 +57,13 @@ const subjectReaders: Record<
         body,
         sentAt,
       }));
-    // A chat outlives the other side's account, and the institution answers for its member only.
-    const [peer] = await db.select({ id: users.id }).from(users).where(eq(users.id, subjectUserId));
+    // The institution answers for its member only.
     const isBySeeker = await db.$count(
       conversations,
       and(eq(conversations.id, id), eq(conversations.seekerId, reporter.userId)),
     );
     return {
-      subjectUserId: peer?.id,
+      subjectUserId: await unlessPurged(db, subjectUserId),
       institutionId: isBySeeker ? institutionId : undefined,
       evidence: { messages: lines },
     };

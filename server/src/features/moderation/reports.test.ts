@@ -4,6 +4,7 @@ import type { ReportAction } from '@art-jobs/contract/moderation/vocabulary';
 import type { ReportTarget } from '@art-jobs/contract/vocabulary';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import type { TestUser } from '../../testing/fixtures';
+import { addColleague } from '../../testing/staffFixtures';
 import { nextEvent } from '../../testing/testClient';
 import { startTestServer, type TestServer } from '../../testing/testServer';
 
@@ -89,6 +90,27 @@ test('an admin sees a reported profile only while the report is open', async () 
   expect(wrongAction.fields).toEqual({ action: 'Choose one of: dismiss, suspendUser' });
   await resolve(id, 'dismiss');
   expect(await status()).toBe(404);
+});
+
+test("a job's report names its poster, not the colleague who took the job over", async () => {
+  const owner = await server.employer();
+  const poster = await addColleague(server, owner);
+  const job = await server.job(poster);
+  const { id } = await (await server.seeker()).call('POST /reports', about('job', job.id));
+  await owner.call('DELETE /me/institution/members/:userId', { params: { userId: poster.id } });
+  expect((await resolve(id, 'suspendUser')).user?.id).toBe(poster.id);
+  expect((await owner.send('GET /me')).status).toBe(200);
+});
+
+test("a job's report does not open its poster's own profile", async () => {
+  const owner = await server.employer();
+  const poster = await server.seeker();
+  const { token } = await owner.call('POST /me/institution/invites');
+  await poster.call('POST /invites/accept', { body: { token, title: '人事' } });
+  const job = await server.job(poster);
+  await (await server.seeker()).call('POST /reports', about('job', job.id));
+  const params = { userId: poster.id };
+  expect((await admin.refused('GET /seekers/:userId', { params })).status).toBe(404);
 });
 
 test("a chat's report carries the excerpt, which a recall does not remove", async () => {

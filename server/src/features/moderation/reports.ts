@@ -2,7 +2,7 @@ import type { Parsed } from '@art-jobs/contract/api';
 import type { Report } from '@art-jobs/contract/moderation/schemas';
 import { actionsFor, type ReportAction } from '@art-jobs/contract/moderation/vocabulary';
 import type { Page } from '@art-jobs/contract/paging';
-import { and, asc, desc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../platform/database/database';
 import type { Context } from '../../platform/feature';
@@ -12,7 +12,6 @@ import type { Viewer } from '../../platform/http/viewer';
 import { users } from '../accounts/tables';
 import { institutions } from '../institutions/tables';
 import { takeDownJob } from '../jobs/stewardship';
-import { jobs } from '../jobs/tables';
 import { logStaffAction } from './logStaffAction';
 import {
   commitThenFollowUp,
@@ -32,7 +31,6 @@ function selectReports(
 ): Promise<Report[]> {
   const { id, targetType, targetId, category, reason, evidence, state, action, createdAt } =
     reports;
-  const reportedId = sql`coalesce(${reports.subjectUserId}, ${jobs.postedBy})`;
   return db
     .select({
       ...{ id, targetType, targetId, category, reason, evidence, state, action, createdAt },
@@ -42,8 +40,7 @@ function selectReports(
     })
     .from(reports)
     .innerJoin(reporters, eq(reporters.id, reports.reporterId))
-    .leftJoin(jobs, and(eq(targetType, 'job'), eq(jobs.id, targetId)))
-    .leftJoin(users, and(eq(users.id, reportedId), isNull(users.deletedAt)))
+    .leftJoin(users, and(eq(users.id, reports.subjectUserId), isNull(users.deletedAt)))
     .leftJoin(institutions, eq(institutions.id, reports.institutionId))
     .where(condition)
     .orderBy(direction(createdAt), direction(id))

@@ -21,7 +21,7 @@ export const reports = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     targetType: text({ enum: reportTargets }).notNull(),
     targetId: uuid().notNull(),
-    /** The person reported. An admin may see her profile while the report is open. */
+    /** The person reported; for a job, whoever was its poster then. */
     subjectUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     /** The institution whose job or member is reported. */
     institutionId: uuid().references(() => institutions.id),

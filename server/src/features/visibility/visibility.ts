@@ -39,7 +39,8 @@ export function seekerVisibleTo({
     when (select seen_user.deleted_at is not null from users seen_user where seen_user.id = ${her}) then false
     when ${institutionId ? shutsOut(her, institutionId) : sql`false`} then false
     when ${sql.raw(String(role === 'admin'))} and exists (select from reports seen_report
-      where seen_report.subject_user_id = ${her} and seen_report.state = 'open') then true
+      where seen_report.subject_user_id = ${her} and seen_report.state = 'open'
+        and seen_report.target_type <> 'job') then true
     when ${sql.raw(String(!membership?.isVerified))} then false
     when (select seen_user.suspended_at is not null from users seen_user where seen_user.id = ${her}) then false
     else seekers.visible

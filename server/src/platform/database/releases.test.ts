@@ -26,16 +26,23 @@ async function lastingStore(): Promise<Pick<Config, 'database' | 'dataDir'>> {
   return { dataDir, database: database.kind === 'server' ? database : { kind: 'disk' } };
 }
 
-test.each(RELEASES)('data written by $version still serves', async ({ version, migrations }) => {
+/** Today's server, on a release's data and whatever `moreData` adds to it. */
+async function upgradeFrom({ version, migrations }: (typeof RELEASES)[number], moreData = '') {
   const config = await lastingStore();
   const old = await openDatabase(config, createLog('error'));
   cleanups.add(old.close);
   await migrate(old.pool, readMigrations().slice(0, migrations));
-  await old.pool.query(readFileSync(new URL(`./releases/${version}.sql`, import.meta.url), 'utf8'));
+  const data = readFileSync(new URL(`./releases/${version}.sql`, import.meta.url), 'utf8');
+  await old.pool.query(data + moreData);
   await old.close();
 
   const server = await startTestServer({ config });
   cleanups.add(server.close);
+  return server;
+}
+
+test.each(RELEASES)('data written by $version still serves', async (release) => {
+  const server = await upgradeFrom(release);
   const body = { email: 'employer@example.com', password: 'release-password' };
   const { accessToken } = await server.signedOut.call('POST /auth/login', { body });
   const employer = createTestClient(server.url, () => accessToken);
@@ -49,4 +56,16 @@ test.each(RELEASES)('data written by $version still serves', async ({ version, m
     params: { id: chat.id },
   });
   expect(history.items).toMatchObject([{ seq: 1, body: '您好，还在招人吗？' }]);
+});
+
+test("a job's report from 0.1.0 still names the poster", async () => {
+  const server = await upgradeFrom(
+    RELEASES[0],
+    `insert into reports (reporter_id, target_type, target_id, institution_id, reason, state, created_at)
+     select user_id, 'job', id, institution_id, '押金', 'open', created_at from seekers, jobs`,
+  );
+  const admin = await server.user('admin');
+  expect((await admin.call('GET /admin/reports')).items).toMatchObject([
+    { user: { name: '周明远' } },
+  ]);
 });
