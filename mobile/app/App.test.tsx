@@ -19,6 +19,8 @@ const id = '00000000-0000-4000-8000-0000000000ff';
 const routeName = () => navigationRef.getCurrentRoute()?.name;
 
 beforeAll(loadDeferred, 300_000);
+// A change of tab ends on a timer, which would fire between two steps of a test.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick'] }));
 
 async function launch(me: Profile | null, link: string | null = null) {
   usePreferences.setState({ language: 'en' });

@@ -14,16 +14,20 @@ export const newcomer: Profile = {
 };
 
 /** A music teacher in Chengdu who expects 8,000–12,000. */
+export const expectations = {
+  discipline: 'music',
+  city: '510100',
+  yearsExp: 4,
+  salaryMin: 8000,
+  salaryMax: 12_000,
+  status: 'looking',
+} as const;
+
 export const seeker: Profile = {
   ...newcomer,
   seeker: {
     userId: newcomer.id,
-    discipline: 'music',
-    city: '510100',
-    yearsExp: 4,
-    salaryMin: 8000,
-    salaryMax: 12_000,
-    status: 'looking',
+    ...expectations,
     bio: '',
     visible: true,
     updatedAt: new Date().toISOString(),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { MessageError } from '@art-jobs/contract/chat/events';
 import type { Message, MessageSend } from '@art-jobs/contract/chat/messages';
+import { act } from '@testing-library/react-native';
 import type {
   ChatTransport,
   IncomingEvents,
@@ -64,7 +65,8 @@ export class ChatStandIn {
       if (name === 'probe') return (payload as () => void)();
       this.emitted.push({ name, payload });
       if (name !== 'message.send') return;
-      timers.push(setTimeout(this.accept(payload as MessageSend), ACK_DELAY_MS));
+      const answer = this.accept(payload as MessageSend);
+      timers.push(setTimeout(() => act(answer), ACK_DELAY_MS));
     };
     return { emit: emit as Link['emit'], close: () => timers.forEach(clearTimeout) };
   };

@@ -1,14 +1,11 @@
 import type { ApplicationDetail } from '@art-jobs/contract/applications/schemas';
 import type { JobDetail, ManagedJob, PayStanding } from '@art-jobs/contract/jobs/schemas';
-import type { Page } from '@art-jobs/contract/paging';
 import { employer } from './accounts';
 import { seekerCard } from './portfolios';
 
 const now = new Date().toISOString();
 const { institution } = employer.membership!;
 const match = { score: 98, discipline: 40, city: 25, salary: 23, fresh: 10 };
-
-export const onePage = <Item>(...items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 /** An open job of the test employer, as the test seeker sees it. */
 export const job: JobDetail = {

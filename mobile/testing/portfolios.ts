@@ -1,17 +1,12 @@
 import type { Portfolio, WorkItem } from '@art-jobs/contract/seekers/portfolio';
 import type { SeekerCard } from '@art-jobs/contract/seekers/profile';
-import { seeker } from './accounts';
+import { expectations, seeker } from './accounts';
 
 export const seekerCard: SeekerCard = {
+  ...expectations,
   userId: seeker.id,
   displayName: seeker.displayName,
   avatarUrl: null,
-  discipline: 'music',
-  city: '510100',
-  yearsExp: 4,
-  salaryMin: 8000,
-  salaryMax: 12_000,
-  status: 'looking',
   updatedAt: '2026-01-01T00:00:00.000Z',
 };
 

@@ -1,5 +1,6 @@
 import type { RouteKey, RouteOutput } from '@art-jobs/contract/api';
 import { errors, type ErrorCode, type ErrorDetails } from '@art-jobs/contract/errors';
+import type { Page } from '@art-jobs/contract/paging';
 import { fillTemplate } from '@art-jobs/contract/template';
 import { AxiosError } from 'axios';
 import { http } from '@/lib/api/http';
@@ -30,6 +31,8 @@ export function refusal(code: ErrorCode, details: Partial<ErrorDetails> = {}): E
 /** For a reply to throw: the connection fails, or the request runs out of time. */
 export const noAnswer = (code: 'ERR_NETWORK' | 'ETIMEDOUT' = 'ERR_NETWORK'): Error =>
   new AxiosError(code, code);
+
+export const onePage = <Item>(...items: Item[]): Page<Item> => ({ items, nextCursor: null });
 
 type Reply<Result> = Result | ((call: Call) => Result | Promise<Result>);
 export type Replies = { [Key in RouteKey]?: Reply<RouteOutput<Key>> };

@@ -1,9 +1,23 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import './chatStandIn';
 
 // The default second is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// React-query and FlashList set state from timers of their own, which no test can wrap.
+notifyManager.setNotifyFunction((notify) => act(notify));
+const nextFrame = requestAnimationFrame;
+globalThis.requestAnimationFrame = (draw) => nextFrame((time) => act(() => void draw(time)));
+
+// The cache's expiry timers run for minutes, and must not hold the process open.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

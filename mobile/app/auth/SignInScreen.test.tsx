@@ -3,10 +3,10 @@ import { currentUserId } from '@/stores/session';
 import { newcomer, sessionFor } from '@/testing/accounts';
 import { renderScreen } from '@/testing/render';
 import { callsTo, noAnswer, refusal, serve } from '@/testing/server';
+import { press } from '@/testing/user';
 import { SignInScreen } from './SignInScreen';
 
 const config = { phoneSignIn: true, publicUrl: null, timeZone: 'Asia/Shanghai', demo: null };
-const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 async function open(phoneSignIn: boolean) {
   await renderScreen(SignInScreen, {

@@ -1,16 +1,15 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { invalidate } from '@/lib/api/queryClient';
 import { employer, seeker } from '@/testing/accounts';
 import { portfolio, seekerCard } from '@/testing/portfolios';
 import { currentRoute, renderScreen } from '@/testing/render';
 import { callsTo, refusal, serve } from '@/testing/server';
+import { press } from '@/testing/user';
 import { CandidateProfileScreen } from '../shared/CandidateProfileScreen';
 import { SharedPortfolioScreen } from '../shared/SharedPortfolioScreen';
 import { CandidatesScreen } from './CandidatesScreen';
 import { SeekerSearchScreen } from './SeekerSearchScreen';
 
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 const match = { score: 95, discipline: 40, city: 25, salary: 20, fresh: 10 };
 const pianist = { ...seekerCard, match, job: { id: 'job-1', title: 'Piano teacher' } };
 const dancer = {

@@ -1,19 +1,15 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { readDraft } from '@/stores/drafts';
 import { useSession } from '@/stores/session';
 import { employer, seeker } from '@/testing/accounts';
-import { onePage } from '@/testing/jobs';
 import { currentRoute, renderScreen } from '@/testing/render';
-import { callsTo, refusal } from '@/testing/server';
+import { callsTo, onePage, refusal } from '@/testing/server';
+import { fill, press } from '@/testing/user';
 import { ColleaguesScreen } from './ColleaguesScreen';
 import { JoinInstitutionScreen } from './JoinInstitutionScreen';
 import { VerificationScreen } from './VerificationScreen';
 
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-const fill = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 const refuse = (code) => () => {
   throw refusal(code);
 };
@@ -54,7 +50,7 @@ describe('verification', () => {
 
   test('an unfinished form flags a wrong check digit, sends nothing and keeps its draft', async () => {
     await renderScreen(VerificationScreen, { me: { ...employer, membership: null } });
-    fill('Credit code', '91350100m000100y44');
+    await fill('Credit code', '91350100m000100y44');
     expect(await screen.findByText(/check digit does not match/)).toBeOnTheScreen();
     await press('Submit for review');
     expect(await screen.findByText('Check the marked fields')).toBeOnTheScreen();
@@ -69,7 +65,7 @@ describe('verification', () => {
     });
     expect(await screen.findByText('The photo is blurred')).toBeOnTheScreen();
     await press('Edit and resubmit');
-    fill('Institution name', 'Jinjiang Arts School');
+    await fill('Institution name', 'Jinjiang Arts School');
     await press('Submit for review');
     expect(await screen.findByText('Pending review')).toBeOnTheScreen();
     expect(callsTo('POST /institutions')[0].body).toMatchObject({
@@ -164,7 +160,7 @@ describe('joining', () => {
       },
     });
     expect(await screen.findByText(/switches you to hiring/)).toBeOnTheScreen();
-    fill('Your role', 'HR');
+    await fill('Your role', 'HR');
     await press('Join');
     await waitFor(() => expect(currentRoute().name).toBe('Home'));
     expect(callsTo('POST /invites/accept')[0].body).toEqual({

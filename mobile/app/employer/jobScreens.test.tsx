@@ -1,22 +1,15 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { employer } from '@/testing/accounts';
-import { application, managedJob, onePage } from '@/testing/jobs';
+import { application, managedJob } from '@/testing/jobs';
 import { portfolio } from '@/testing/portfolios';
 import { currentRoute, renderScreen } from '@/testing/render';
-import { callsTo } from '@/testing/server';
+import { callsTo, onePage } from '@/testing/server';
+import { fill, press, sees } from '@/testing/user';
 import { ApplicationDetailScreen } from './ApplicationDetailScreen';
 import { JobApplicationsScreen } from './JobApplicationsScreen';
 import { JobFormScreen } from './JobFormScreen';
 import { MyJobsScreen } from './MyJobsScreen';
-
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-const sees = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-const type = async (label: string, text: string) => {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-};
 
 test('My Jobs counts new applicants and hires, and leads to a consultant', async () => {
   await renderScreen(MyJobsScreen, {
@@ -64,12 +57,12 @@ test.each([
 
 test('Publish leads to the step with a wrong field, and then sends figures as numbers', async () => {
   await renderScreen(JobFormScreen, { me: employer, replies: { 'POST /jobs': managedJob } });
-  await type('Job title', 'Piano teacher');
+  await fill('Job title', 'Piano teacher');
   await press('Publish');
-  await type('Min salary', '8k');
-  await type('Max salary', '5000');
+  await fill('Min salary', '8k');
+  await fill('Max salary', '5000');
   await sees('Max must be at least min');
-  await type('Max salary', '１２０００');
+  await fill('Max salary', '１２０００');
   await press('Publish');
   await sees('Job published');
   expect(callsTo('POST /jobs')).toMatchObject([
@@ -88,7 +81,7 @@ test('Publish leads to the step with a wrong field, and then sends figures as nu
 test('Back returns to the previous step, by the header or by Android’s button', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await renderScreen(JobFormScreen, { me: employer });
-  await type('Job title', 'Piano teacher');
+  await fill('Job title', 'Piano teacher');
   await press('Next');
   await screen.findByLabelText('Min salary');
   if (Platform.OS === 'android') act(() => void listen.mock.lastCall[1]());
@@ -103,7 +96,7 @@ test('editing a closed job leaves it closed', async () => {
     params: { jobId: closed.id },
     replies: { 'GET /me/jobs/:id': closed, 'PATCH /jobs/:id': closed },
   });
-  await type('Headcount', '5');
+  await fill('Headcount', '5');
   await press('Save');
   await sees('Saved');
   const [{ body }] = callsTo('PATCH /jobs/:id');

@@ -6,7 +6,8 @@ import { discardKeptFile, keepFile } from '@/lib/platform/keptFiles';
 import { seeker } from '@/testing/accounts';
 import { portfolio, workNamed } from '@/testing/portfolios';
 import { renderScreen } from '@/testing/render';
-import { callsTo, noAnswer, serve } from '@/testing/server';
+import { callsTo, noAnswer, onePage, serve } from '@/testing/server';
+import { press } from '@/testing/user';
 import { PortfolioScreen } from './PortfolioScreen';
 
 // Dragging and swiping need more of Reanimated than its stand-in has.
@@ -29,7 +30,6 @@ jest.mock('@/lib/platform/keptFiles', () => ({
   eraseKeptFiles: jest.fn(),
 }));
 
-const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const tiles = () => screen.getAllByRole('button', { name: /^Image \d/ });
 const tileNames = () =>
   tiles().map((tile) => tile.props.accessibilityLabel ?? tile.props['aria-label']);
@@ -106,7 +106,7 @@ test('a 61 s clip from the library is refused before any upload', async () => {
 });
 
 test('a screen reader can move a work, and a failed save puts it back', async () => {
-  await open({ 'PUT /me/works/order': { items: [], nextCursor: null } });
+  await open({ 'PUT /me/works/order': onePage() });
   const act = (index: number, actionName: string) =>
     fireEvent(tiles()[index], 'accessibilityAction', { nativeEvent: { actionName } });
   const moved = ['Image 1: Class', 'Image 2: Recital', 'Image 3: Duet'];

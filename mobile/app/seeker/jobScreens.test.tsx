@@ -1,19 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { queryClient } from '@/lib/api/queryClient';
-import { application, job, onePage, standing } from '@/testing/jobs';
+import { application, job, standing } from '@/testing/jobs';
 import { currentRoute, renderScreen } from '@/testing/render';
-import { callsTo, noAnswer, refusal, serve } from '@/testing/server';
+import { callsTo, noAnswer, onePage, refusal, serve } from '@/testing/server';
+import { press, sees } from '@/testing/user';
 import { InstitutionJobsScreen } from '../shared/InstitutionJobsScreen';
 import { JobDetailScreen } from '../shared/JobDetailScreen';
 import { ApplicationsScreen } from './ApplicationsScreen';
 import { JobsScreen } from './JobsScreen';
 import { SavedJobsScreen } from './SavedJobsScreen';
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
-const sees = async (text: string | RegExp) =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 const openDetail = (replies: object) =>
   renderScreen(JobDetailScreen, { params: { jobId: job.id }, replies });
 

@@ -1,10 +1,11 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { StillLookingPrompt } from '@/components/seekers/StillLookingPrompt';
 import { currentUserId, useOptionalMe } from '@/stores/session';
-import { employer, newcomer, seeker } from '@/testing/accounts';
+import { employer, expectations, newcomer, seeker } from '@/testing/accounts';
 import { renderScreen } from '@/testing/render';
-import { callsTo, noAnswer, serve } from '@/testing/server';
+import { callsTo, noAnswer, onePage, serve } from '@/testing/server';
+import { fill, press } from '@/testing/user';
 import { DeleteAccountScreen } from '../shared/DeleteAccountScreen';
 import { ExpectationsScreen } from './ExpectationsScreen';
 import { OnboardingScreen } from './OnboardingScreen';
@@ -13,36 +14,31 @@ import { PrivacyScreen } from './PrivacyScreen';
 // Dragging and swiping need more of Reanimated than its stand-in has.
 jest.unmock('react-native-reanimated');
 
-const press = async (name: string | RegExp, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name }));
-const fill = (label: string, text: string) =>
-  void fireEvent.changeText(screen.getByLabelText(label), text);
 const toggleVisible = (value: boolean) =>
   void fireEvent(screen.getByLabelText('Résumé visible'), 'valueChange', value);
-const page = (...items: object[]) => ({ items, nextCursor: null });
 const school = employer.membership.institution;
 
 test('onboarding sends the profile, its visibility and its blocks in one request', async () => {
   const replies = {
-    'GET /institutions': page(school),
+    'GET /institutions': onePage(school),
     'PUT /me/seeker': seeker.seeker,
     'GET /me': seeker,
   };
   await renderScreen(OnboardingScreen, { me: newcomer, replies });
-  fill('Min salary', '8000');
-  fill('Max salary', '5000');
+  await fill('Min salary', '8000');
+  await fill('Max salary', '5000');
   await press('Save and see jobs');
   expect(await screen.findByText('Max must be at least min')).toBeOnTheScreen();
 
-  fill('Max salary', '1.2万');
-  fill('Years of experience', '4');
+  await fill('Max salary', '1.2万');
+  await fill('Years of experience', '4');
   await press('Music', 'radio');
   await press(/^City/);
   await press('Chengdu');
   toggleVisible(false);
   for (const choice of [/Jinjiang Music School/, /Block “Jin”/]) {
     await press(/Hide me from my current employer/);
-    fill('Institution name or credit code', 'Jin');
+    await fill('Institution name or credit code', 'Jin');
     await press(choice);
   }
   await press('Save and see jobs');
@@ -51,12 +47,7 @@ test('onboarding sends the profile, its visibility and its blocks in one request
   expect(callsTo('PUT /me/seeker').map(({ body }) => body)).toEqual([
     {
       displayName: 'Lin Yu',
-      discipline: 'music',
-      city: '510100',
-      yearsExp: 4,
-      salaryMin: 8000,
-      salaryMax: 12_000,
-      status: 'looking',
+      ...expectations,
       visible: false,
       blockedInstitutionIds: [school.id],
       blockedNames: ['Jin'],
@@ -68,7 +59,7 @@ test('expectations send only what changed, and never `visible`', async () => {
   await renderScreen(ExpectationsScreen, {
     replies: { 'PATCH /me/seeker': () => Promise.reject(noAnswer()) },
   });
-  fill('Max salary', '15k');
+  await fill('Max salary', '15k');
   await press('Save');
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(callsTo('PATCH /me/seeker')[0]?.body).toEqual({ salaryMax: 15_000 });
@@ -78,16 +69,16 @@ test('expectations send only what changed, and never `visible`', async () => {
 test('privacy blocks by search, and asks before it unblocks', async () => {
   await renderScreen(PrivacyScreen, {
     replies: {
-      'GET /me/blocks': page(),
-      'GET /institutions': page(school),
+      'GET /me/blocks': onePage(),
+      'GET /institutions': onePage(school),
       'PUT /me/blocks/:institutionId': undefined,
       'DELETE /me/blocks/:institutionId': undefined,
     },
   });
   await screen.findByText('You block nobody');
   await press('Block an institution');
-  fill('Institution name or credit code', 'jin');
-  serve({ 'GET /me/blocks': page(school) });
+  await fill('Institution name or credit code', 'jin');
+  serve({ 'GET /me/blocks': onePage(school) });
   await press(/Jinjiang Music School/);
 
   await press('Unblock Jinjiang Music School');
@@ -99,7 +90,7 @@ test('privacy blocks by search, and asks before it unblocks', async () => {
 
 test('the visibility switch does not claim to hide her when the save failed', async () => {
   const replies = {
-    'GET /me/blocks': page(),
+    'GET /me/blocks': onePage(),
     'PATCH /me/seeker': () => Promise.reject(noAnswer()),
   };
   await renderScreen(PrivacyScreen, { replies });

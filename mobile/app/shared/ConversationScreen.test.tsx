@@ -17,6 +17,7 @@ import {
 import { chatSocket } from '@/testing/chatStandIn';
 import { currentRoute, renderScreen } from '@/testing/render';
 import { callsTo, type Replies } from '@/testing/server';
+import { press } from '@/testing/user';
 import { ConversationScreen } from './ConversationScreen';
 
 jest.mock('@/lib/platform/saveFile');
@@ -31,10 +32,6 @@ jest.mock('@shopify/flash-list', () => {
 
 const DAY = 86_400_000;
 const inDays = (days: number) => new Date(Date.now() + days * DAY).toISOString();
-const press = async (name: string | RegExp) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-};
 const type = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 const arrive = (message: Message) => act(async () => chatSocket().push('message.new', message));
 const inviteAt = (at: string, state: 'pending' | 'accepted' = 'pending') =>

@@ -1,14 +1,10 @@
 import { limits } from '@art-jobs/contract/limits';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { employer } from '@/testing/accounts';
 import { renderScreen } from '@/testing/render';
 import { callsTo } from '@/testing/server';
+import { press } from '@/testing/user';
 import { QuickRepliesScreen } from './QuickRepliesScreen';
-
-const press = async (name: string) => {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-};
 
 const openWith = (saved: string[] | null) =>
   renderScreen(QuickRepliesScreen, {

@@ -7,11 +7,10 @@ import { currentUserId } from '@/stores/session';
 import { seeker } from '@/testing/accounts';
 import { renderScreen } from '@/testing/render';
 import { callsTo, refusal } from '@/testing/server';
+import { press } from '@/testing/user';
 import { SettingsScreen } from './SettingsScreen';
 
 jest.mock('@/lib/platform/saveFile', () => ({ saveFile: jest.fn() }));
-
-const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 test('sign-out asks about unsent messages, then leaves nothing of the account', async () => {
   await renderScreen(SettingsScreen);

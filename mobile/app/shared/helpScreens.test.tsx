@@ -1,14 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { currentRoute, renderScreen } from '@/testing/render';
-import { callsTo } from '@/testing/server';
+import { callsTo, onePage } from '@/testing/server';
+import { press } from '@/testing/user';
 import { LearningItemScreen } from '../seeker/LearningItemScreen';
 import { LearnScreen } from '../seeker/LearnScreen';
 import { ReportScreen } from './ReportScreen';
 import { SupportScreen } from './SupportScreen';
 
 const ID = '00000000-0000-4000-8000-000000000001';
-const pageOf = (...items) => ({ items, nextCursor: null });
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const item = {
   id: ID,
   title: 'A trial lesson',
@@ -22,9 +21,9 @@ const item = {
 };
 
 test('Learn says when it shows the last days, and opens an item', async () => {
-  await renderScreen(LearnScreen, { replies: { 'GET /learning': pageOf(item) } });
+  await renderScreen(LearnScreen, { replies: { 'GET /learning': onePage(item) } });
   expect(await screen.findByText(/Here are the last 7 days/)).toBeOnTheScreen();
-  press(/A trial lesson/);
+  await press(/A trial lesson/);
   expect(currentRoute()).toEqual({ name: 'LearningItem', params: { itemId: ID } });
 });
 
@@ -34,7 +33,7 @@ test('an item is read and marked', async () => {
     replies: { 'GET /learning/:id': item, 'PUT /learning/:id/read': {} },
   });
   expect(await screen.findByText('Teach one thing.')).toBeOnTheScreen();
-  press('Mark as read');
+  await press('Mark as read');
   await waitFor(() => expect(callsTo('PUT /learning/:id/read')).toHaveLength(1));
 });
 
@@ -47,11 +46,11 @@ test('Support shows a reply, and empties the form once a ticket is sent', async 
     createdAt: '2020-03-01T00:00:00Z',
   };
   await renderScreen(SupportScreen, {
-    replies: { 'GET /tickets': pageOf(ticket), 'POST /tickets': ticket },
+    replies: { 'GET /tickets': onePage(ticket), 'POST /tickets': ticket },
   });
   expect(await screen.findByText('Fixed now')).toBeOnTheScreen();
   fireEvent.changeText(screen.getByLabelText('Your message'), 'Thanks');
-  press('Send');
+  await press('Send');
   await waitFor(() => expect(screen.getByLabelText('Your message')).toHaveDisplayValue(''));
   expect(callsTo('POST /tickets')).toMatchObject([{ body: { body: 'Thanks' } }]);
 });
@@ -59,7 +58,7 @@ test('Support shows a reply, and empties the form once a ticket is sent', async 
 test('a report of "Something else" needs its details', async () => {
   await renderScreen(ReportScreen, { params: { targetType: 'job', targetId: ID } });
   fireEvent.press(screen.getByRole('radio', { name: 'Something else' }));
-  press('Send report');
+  await press('Send report');
   expect(await screen.findByText('This is required')).toBeOnTheScreen();
   expect(callsTo('POST /reports')).toEqual([]);
 });

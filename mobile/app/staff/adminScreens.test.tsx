@@ -1,13 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { newcomer } from '@/testing/accounts';
 import { currentRoute, renderScreen } from '@/testing/render';
-import { callsTo } from '@/testing/server';
+import { callsTo, onePage } from '@/testing/server';
+import { press } from '@/testing/user';
 import * as screens from '../deferred/admin';
 
 const me = { ...newcomer, role: 'admin' };
 const [id, createdAt] = ['00000000-0000-4000-8000-000000000001', '2020-03-01T00:00:00Z'];
-const pageOf = (item) => ({ items: [{ id, createdAt, ...item }], nextCursor: null });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pageOf = (item) => onePage({ id, createdAt, ...item });
 
 test('the console counts what waits, and opens it', async () => {
   await renderScreen(screens.AdminConsole, {

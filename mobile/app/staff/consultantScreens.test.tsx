@@ -1,16 +1,14 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { employer, newcomer } from '@/testing/accounts';
-import { managedJob, onePage } from '@/testing/jobs';
+import { managedJob } from '@/testing/jobs';
 import { seekerCard } from '@/testing/portfolios';
 import { currentRoute, renderScreen } from '@/testing/render';
-import { callsTo, refusal, serve } from '@/testing/server';
+import { callsTo, onePage, refusal, serve } from '@/testing/server';
+import { press } from '@/testing/user';
 import { ConsultantRequestScreen } from '../employer/ConsultantRequestScreen';
 import { ConsultantRequestsScreen } from '../employer/ConsultantRequestsScreen';
 import { ConsultantConsoleScreen } from './ConsultantConsoleScreen';
 import { ConsultantWorkScreen } from './ConsultantWorkScreen';
-
-const press = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 const consultant = { ...newcomer, role: 'consultant' };
 const job = { ...managedJob, id: '00000000-0000-4000-8000-0000000000b1', title: 'Piano teacher' };

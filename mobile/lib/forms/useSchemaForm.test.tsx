@@ -1,5 +1,5 @@
 import { city, line, salary, withSalaryRule } from '@art-jobs/contract/fields';
-import { cleanup, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { CityField } from '@/components/ui/form/CityField';
 import { DraftNotice } from '@/components/ui/form/DraftNotice';
@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/form/TextField';
 import { ApiError } from '@/lib/api/ApiError';
 import { readDraft } from '@/stores/drafts';
 import { renderScreen } from '@/testing/render';
+import { fill, press } from '@/testing/user';
 import { useSchemaForm } from './useSchemaForm';
 
 const schema = withSalaryRule(
@@ -35,9 +36,6 @@ function Form() {
     </>
   );
 }
-
-const press = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
-const fill = (label: string, text: string) => userEvent.paste(screen.getByLabelText(label), text);
 
 test('an error shows under its field, and goes when the other end of the range is put right', async () => {
   await renderScreen(Form);
