@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 const { withIconSubset } = require('./tools/iconSubset');
+const { withWebParts } = require('./tools/webParts');
 
 const config = getDefaultConfig(__dirname);
 
@@ -12,7 +13,7 @@ config.transformer.getTransformOptions = async (...args) => {
 };
 
 module.exports = withIconSubset(config).then((subsetConfig) =>
-  withNativeWind(subsetConfig, {
+  withNativeWind(withWebParts(subsetConfig), {
     input: './global.css',
     inlineRem: 16,
     disableTypeScriptGeneration: true,

@@ -23,7 +23,8 @@
           })
             .then(async (response) => ({ status: response.status, data: await response.json() }))
             .catch((error) => error.name);
-          window.headStart = { url, authorization, reply };
+          const headStart = (window.headStart = { url, authorization, reply });
+          reply.then((outcome) => (headStart.outcome = outcome));
         }
       } catch {
         // Nobody is signed in.

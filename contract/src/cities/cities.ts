@@ -33,28 +33,34 @@ function romanise(syllables: string): string {
   return joined.charAt(0).toUpperCase() + joined.slice(1);
 }
 
-const index: IndexedCity[] = cityTable.flatMap(([province, latinProvince, rows]) =>
+const entries = cityTable.flatMap(([province, latinProvince, rows]) =>
   rows.map(([code, name, suffix, syllables, englishName]) => {
     const latinName = englishName ?? romanise(syllables);
-    const fullName = name + suffix;
-    const spellings = [
-      code,
-      name,
-      fullName,
-      syllables,
-      `${syllables} shi`,
-      syllables.replace('ü', 'u'),
-      latinName,
-    ];
-    return {
-      city: { code, name, fullName, latinName, province, latinProvince },
-      spellings: spellings.map(fold),
-      initials: syllables.replace(/(\S)\S* ?/g, '$1'),
-    };
+    const city: City = { code, name, fullName: name + suffix, latinName, province, latinProvince };
+    return { city, syllables };
   }),
 );
 
-export const cities: readonly City[] = index.map(({ city }) => city);
+let index: IndexedCity[] | undefined;
+
+/** Built at the first search, since the app's first screen only names cities. */
+function searchIndex(): IndexedCity[] {
+  return (index ??= entries.map(({ city, syllables }) => ({
+    city,
+    spellings: [
+      city.code,
+      city.name,
+      city.fullName,
+      syllables,
+      `${syllables} shi`,
+      syllables.replace('ü', 'u'),
+      city.latinName,
+    ].map(fold),
+    initials: syllables.replace(/(\S)\S* ?/g, '$1'),
+  })));
+}
+
+export const cities: readonly City[] = entries.map(({ city }) => city);
 
 const byCode = new Map(cities.map((city) => [city.code, city]));
 
@@ -65,7 +71,9 @@ export function cityByCode(code: string): City | undefined {
 /** Every city that has exactly this code, Chinese name or pinyin. */
 export function citiesNamed(typed: string): City[] {
   const name = fold(typed);
-  return index.filter(({ spellings }) => spellings.includes(name)).map(({ city }) => city);
+  return searchIndex()
+    .filter(({ spellings }) => spellings.includes(name))
+    .map(({ city }) => city);
 }
 
 /** For a picker: whole names first, then initials, beginnings, and last a province's cities. */
@@ -79,5 +87,13 @@ export function searchCities(typed: string): City[] {
     ({ city }) =>
       (city.province + city.fullName).includes(query) || fold(city.latinProvince).startsWith(query),
   ];
-  return [...new Set(tests.flatMap((test) => index.filter(test).map(({ city }) => city)))];
+  return [
+    ...new Set(
+      tests.flatMap((test) =>
+        searchIndex()
+          .filter(test)
+          .map(({ city }) => city),
+      ),
+    ),
+  ];
 }

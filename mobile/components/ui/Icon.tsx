@@ -7,7 +7,7 @@ import { useColors } from '@/lib/theme/useColors';
 /** Write a name out in full: the web font holds only the names that appear in the source. */
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-interface IconProps {
+export interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

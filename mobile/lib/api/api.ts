@@ -2,7 +2,8 @@ import type { RouteInput, RouteKey, RouteOutput } from '@art-jobs/contract/api';
 import type { AxiosRequestConfig } from 'axios';
 import { currentUserId, useSession } from '@/stores/session';
 import { isApiError, unanswered } from './ApiError';
-import { send } from './http';
+import { peekAtHeadStart } from './headStart';
+import { http, send } from './http';
 import { freshAccessToken, renewAccessToken } from './tokens';
 
 interface CallOptions {
@@ -31,6 +32,8 @@ function requestFor(
   return { method, url, params: query, data: body };
 }
 
+const bearer = (token: string): string => `Bearer ${token}`;
+
 /** Sends with the bearer token, and after a 401 once more with a renewed one. */
 async function sendSignedIn<Result>(request: AxiosRequestConfig): Promise<Result> {
   const { session } = useSession.getState();
@@ -44,7 +47,7 @@ async function sendSignedIn<Result>(request: AxiosRequestConfig): Promise<Result
     assertSameAccount();
     const result = await send<Result>({
       ...request,
-      headers: { Authorization: `Bearer ${token}` },
+      headers: { Authorization: bearer(token) },
     });
     assertSameAccount();
     return result;
@@ -72,6 +75,17 @@ export const callRoute = api as <Key extends RouteKey>(
   input: unknown,
   options?: CallOptions,
 ) => Promise<RouteOutput<Key>>;
+
+/** What the call will return, if the web page has made it already and it succeeded. */
+export function earlyResult<Key extends RouteKey>(
+  route: Key,
+  input: RouteInput<Key>,
+): RouteOutput<Key> | undefined {
+  const { session } = useSession.getState();
+  const url = http.getUri(requestFor(route, input as AnyInput));
+  const reply = peekAtHeadStart(url, session && bearer(session.accessToken));
+  return reply?.status === 200 ? (reply.data as RouteOutput<Key>) : undefined;
+}
 
 interface UploadOptions extends CallOptions {
   /** From 0 to 1. */

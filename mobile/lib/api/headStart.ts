@@ -10,3 +10,8 @@ export async function takeHeadStart(
 ): Promise<Reply | undefined> {
   return undefined;
 }
+
+/** That reply, if it has arrived already. It stays there to be taken. */
+export function peekAtHeadStart(_url: string, _authorization: unknown): Reply | undefined {
+  return undefined;
+}

@@ -7,7 +7,7 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { callRoute } from './api';
+import { callRoute, earlyResult } from './api';
 import {
   cachingOptions,
   isQuickToReload,
@@ -67,6 +67,11 @@ export function usePagedQuery<Key extends PagedRoute>(
   });
   const query = useInfiniteQuery({
     ...definition,
+    // Spares the first screen a draw with a spinner. The fetch at mount then takes the same reply.
+    initialData: () => {
+      const page = earlyResult(route, input) as Page<ItemOf<Key>> | undefined;
+      return page && { pages: [page], pageParams: [undefined] };
+    },
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     refetchOnWindowFocus: isQuickToReload,
   });
