@@ -29,7 +29,6 @@ export const problemMessages = {
   date: 'Enter a date, such as 2024-09-01',
   zonedTime: 'Enter a time with its time zone, such as 2027-03-01T10:00+08:00',
   notFuture: 'Choose a time in the future',
-  notPast: 'This date is in the future',
   endBeforeStart: 'The end cannot be before the start',
   bodyOrVideo: 'Write a text or add a video',
   notYourUpload: 'Use a file that you uploaded yourself',

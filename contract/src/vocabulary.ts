@@ -43,7 +43,6 @@ export const messageTypes = [
   'contact',
   'event',
 ] as const;
-export type MessageType = (typeof messageTypes)[number];
 
 export const mediaKinds = ['image', 'video'] as const;
 export type MediaKind = (typeof mediaKinds)[number];

@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { markStorage } from '@art-jobs/server/operation/mediaLocation';
 import type { Cleanups } from '@art-jobs/server/platform/cleanups';
 import { readConfig } from '@art-jobs/server/platform/config';
@@ -19,6 +16,7 @@ import {
   type Service,
 } from '@art-jobs/server/testing/processes/services';
 import { createScratchDatabase } from '@art-jobs/server/testing/scratchDatabase';
+import { scratchFolder } from '@art-jobs/server/testing/scratchFolder';
 import { startTestServer, type TestServer } from '@art-jobs/server/testing/testServer';
 
 export interface Services {
@@ -32,12 +30,6 @@ export interface Node {
   url: string;
   process(): ServerProcess;
   start(): Promise<void>;
-}
-
-export async function scratchFolder(cleanups: Cleanups): Promise<string> {
-  const dir = await mkdtemp(join(tmpdir(), 'art-jobs-system-'));
-  cleanups.add(() => rm(dir, { recursive: true, force: true }));
-  return dir;
 }
 
 export async function startServices(cleanups: Cleanups): Promise<Services> {

@@ -1,12 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { RouteInput } from '@art-jobs/contract/api';
+import { PIANO_JOB } from '@art-jobs/server/testing/fixtures';
+import { noisyJpeg, uploadImage } from '@art-jobs/server/testing/mediaSamples';
 import { waitFor } from '@art-jobs/server/testing/processes/child';
 import type { TestClient } from '@art-jobs/server/testing/testClient';
 import { connectDevice, type ChatDevice } from './chatDevice';
 import type { Node } from './installs';
 import { createLedger, type Ledger } from './ledger';
 import { accessTokenOf, clientOf, type Pair } from './people';
-import { photo, upload } from './uploads';
 
 export interface Person {
   api: TestClient;
@@ -30,19 +30,6 @@ export interface MixedLoad {
 }
 
 type Activity = keyof typeof ACTIVITIES;
-
-export const PIANO_JOB: RouteInput<'POST /jobs'>['body'] = {
-  title: '钢琴老师',
-  discipline: 'music',
-  type: 'fullTime',
-  city: '510100',
-  salaryMin: 8000,
-  salaryMax: 12_000,
-  description: '负责少儿一对一课程。',
-  requirements: '音乐专业本科。',
-  headcount: 1,
-  state: 'open',
-};
 
 const ACTIVITIES = {
   async feed({ seeker }: ActivePair) {
@@ -68,7 +55,7 @@ const ACTIVITIES = {
     }
   },
   async upload({ seeker }: ActivePair, ledger: Ledger) {
-    ledger.addUpload(seeker.api, await upload(seeker.api, await photo()));
+    ledger.addUpload(seeker.api, await uploadImage(seeker.api, await noisyJpeg()));
   },
 };
 

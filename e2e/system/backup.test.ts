@@ -6,12 +6,13 @@ import { writeBackup } from '@art-jobs/server/backup/writeBackup';
 import { seedDemo } from '@art-jobs/server/demo/seedDemo';
 import { readConfig } from '@art-jobs/server/platform/config';
 import { openPlatform } from '@art-jobs/server/platform/openPlatform';
+import { noisyJpeg, uploadImage } from '@art-jobs/server/testing/mediaSamples';
 import { runCli, type Settings } from '@art-jobs/server/testing/processes/serverProcess';
 import { lacks } from '@art-jobs/server/testing/requirements';
+import { scratchFolder } from '@art-jobs/server/testing/scratchFolder';
 import { beforeAll, describe, expect, test } from 'vitest';
 import {
   embeddedInstall,
-  scratchFolder,
   sharedInstall,
   startNode,
   startServices,
@@ -19,7 +20,6 @@ import {
   type Services,
 } from '../faults/installs';
 import { clientOf } from '../faults/people';
-import { photo, upload } from '../faults/uploads';
 import { cleanupsAfterAll, cleanupsAfterTest } from './cleanups';
 
 const AWKWARD_TEXT = '芭蕾 🩰 "quoted", (a,b) \\N \\\\ {x}\n\tNULL \'; --';
@@ -152,7 +152,7 @@ describe.skipIf(lacks('The tests that move an install', 'postgres', 'redis', 's3
         node,
         await clientOf(node).call('POST /auth/login', { body: DEMO_SEEKER }),
       );
-      await upload(seeker, await photo());
+      await uploadImage(seeker, await noisyJpeg());
       expect(await runCli(['restore', file], shared)).toEqual(refusal('Stop it before restoring'));
     });
 

@@ -5,6 +5,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Session } from '@art-jobs/contract/accounts/schemas';
 import { limits } from '@art-jobs/contract/limits';
+import { PIANO_JOB } from '@art-jobs/server/testing/fixtures';
+import { noisyJpeg, uploadForm, uploadImage } from '@art-jobs/server/testing/mediaSamples';
 import { nextEvent, type TestClient } from '@art-jobs/server/testing/testClient';
 import {
   BufferTarget,
@@ -16,9 +18,8 @@ import {
 import sharp from 'sharp';
 import { afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { embeddedInstall, startNode, withInstall, type Node } from '../faults/installs';
-import { PIANO_JOB, startMixedLoad, type MixedLoad } from '../faults/mixedLoad';
+import { startMixedLoad, type MixedLoad } from '../faults/mixedLoad';
 import { clientOf, seedPair, times, type Pair } from '../faults/people';
-import { photo, upload, uploadForm } from '../faults/uploads';
 import { cleanupsAfterAll } from './cleanups';
 
 const HEAP_CAP_MB = 192;
@@ -109,8 +110,8 @@ async function clipOf(seconds: number) {
   return new Uint8Array(output.target.buffer!);
 }
 
-const refusedUpload = async (bytes: Uint8Array, kind?: string, client = seeker) =>
-  (await client.refused('POST /media', { body: uploadForm(bytes, kind) })).code;
+const refusedUpload = async (bytes: Uint8Array, kind = 'image', client = seeker) =>
+  (await client.refused('POST /media', { body: uploadForm(kind, bytes) })).code;
 const textMessage = (body: string) => ({
   conversationId: pair.conversationId,
   clientId: randomUUID(),
@@ -166,7 +167,7 @@ describe(
     test('image size and pixels', async () => {
       expect(await refusedUpload(new Uint8Array(limits.image.bytes + 1))).toBe('image_too_large');
       expect(await refusedUpload(await blankPng(11_000, 10_001))).toBe('image_too_many_pixels');
-      expect(await upload(seeker, await blankPng(11_000, 10_000))).toMatchObject({
+      expect(await uploadImage(seeker, await blankPng(11_000, 10_000))).toMatchObject({
         width: limits.image.longEdge,
       });
     });
@@ -182,14 +183,14 @@ describe(
 
     test('works and stored media', async () => {
       const addWork = async () => {
-        const { mediaPath } = await upload(seeker, await photo(8));
+        const { mediaPath } = await uploadImage(seeker, await noisyJpeg(8));
         return seeker.send('POST /me/works', { body: { mediaPath, caption: '' } });
       };
       expect(await untilRefused(40, addWork)).toEqual({
         accepted: limits.works,
         code: 'too_many_works',
       });
-      expect(await refusedUpload(await photo(), 'image', clientOf(node, hoarder))).toBe(
+      expect(await refusedUpload(await noisyJpeg(), 'image', clientOf(node, hoarder))).toBe(
         'storage_full',
       );
     });

@@ -3,12 +3,12 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { Cleanups } from '@art-jobs/server/platform/cleanups';
 import { packageRoot } from '@art-jobs/server/platform/packagePaths';
+import { noisyJpeg, uploadImage } from '@art-jobs/server/testing/mediaSamples';
 import { runToEnd, startChild } from '@art-jobs/server/testing/processes/child';
 import { environmentWith, untilServing } from '@art-jobs/server/testing/processes/serverProcess';
+import { scratchFolder } from '@art-jobs/server/testing/scratchFolder';
 import { expect, test } from 'vitest';
-import { scratchFolder } from '../faults/installs';
 import { clientOf } from '../faults/people';
-import { photo, upload } from '../faults/uploads';
 import { cleanupsAfterTest } from './cleanups';
 
 /** As a user's own shell has it, without what `npm test` adds. */
@@ -49,7 +49,7 @@ async function installAndRun(source: string, cleanups: Cleanups) {
   const body = { email: 'seeker@demo.test', password: 'demo-password' };
   const seeker = clientOf(demo, await clientOf(demo).call('POST /auth/login', { body }));
   expect((await seeker.call('GET /jobs')).items.length).toBeGreaterThan(0);
-  await upload(seeker, await photo());
+  await uploadImage(seeker, await noisyJpeg());
   expect(existsSync(join(dir, 'data'))).toBe(false);
 
   const server = await untilServing(startChild(artJobs, ['start'], options));

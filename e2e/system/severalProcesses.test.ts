@@ -5,6 +5,7 @@ import { createSharedLimiter } from '@art-jobs/server/platform/rateLimiter';
 import { connectRedis, IMPATIENT } from '@art-jobs/server/platform/redis';
 import { openS3Storage } from '@art-jobs/server/platform/storage/s3Storage';
 import type { OpenStorage } from '@art-jobs/server/platform/storage/storage';
+import { noisyJpeg, uploadImage } from '@art-jobs/server/testing/mediaSamples';
 import { freePort, waitFor } from '@art-jobs/server/testing/processes/child';
 import { runCli, type Settings } from '@art-jobs/server/testing/processes/serverProcess';
 import { s3Settings, startRedis } from '@art-jobs/server/testing/processes/services';
@@ -21,7 +22,6 @@ import {
   type Services,
 } from '../faults/installs';
 import { clientOf } from '../faults/people';
-import { photo, upload } from '../faults/uploads';
 import { cleanupsAfterAll, cleanupsAfterTest } from './cleanups';
 
 describe.skipIf(lacks('The tests of several processes', 'postgres', 'redis', 's3'))(
@@ -52,7 +52,7 @@ describe.skipIf(lacks('The tests of several processes', 'postgres', 'redis', 's3
 
     test('started together on an empty database, they share sessions and media', async () => {
       const session = await register();
-      const { mediaPath } = await upload(clientOf(b, session), await photo());
+      const { mediaPath } = await uploadImage(clientOf(b, session), await noisyJpeg());
       expect((await clientOf(a, session).fetch(`/api/media/${mediaPath}`)).status).toBe(200);
     });
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { MessageError } from '@art-jobs/contract/chat/events';
 import type { Message, MessageSend } from '@art-jobs/contract/chat/messages';
-import { act } from '@testing-library/react-native';
 import type {
   ChatTransport,
   IncomingEvents,
   Link,
   LinkListener,
 } from '@/lib/features/chat/client/ports';
+import { actOnTimer } from './actOnTimer';
 
 export const ACK_DELAY_MS = 200;
 
@@ -66,7 +66,7 @@ export class ChatStandIn {
       this.emitted.push({ name, payload });
       if (name !== 'message.send') return;
       const answer = this.accept(payload as MessageSend);
-      timers.push(setTimeout(() => act(answer), ACK_DELAY_MS));
+      timers.push(setTimeout(() => actOnTimer(answer), ACK_DELAY_MS));
     };
     return { emit: emit as Link['emit'], close: () => timers.forEach(clearTimeout) };
   };

@@ -1,15 +1,18 @@
 import 'react-native-gesture-handler/jestSetup';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
+import { actOnTimer } from './actOnTimer';
 import './chatStandIn';
 
 // The default second is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
-// React-query and FlashList set state from timers of their own, which no test can wrap.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// On its usual timer, react-query would redraw after the act() that caused the change had ended.
+notifyManager.setScheduler(queueMicrotask);
+
+// FlashList sets state on the frame after its first, which no test can wrap.
 const nextFrame = requestAnimationFrame;
-globalThis.requestAnimationFrame = (draw) => nextFrame((time) => act(() => void draw(time)));
+globalThis.requestAnimationFrame = (draw) => nextFrame((time) => actOnTimer(() => draw(time)));
 
 // The cache's expiry timers run for minutes, and must not hold the process open.
 timeoutManager.setTimeoutProvider({

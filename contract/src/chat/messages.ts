@@ -54,7 +54,7 @@ export type Message = z.infer<typeof message>;
 export type MessageOf<Type extends Message['type']> = Extract<Message, { type: Type }>;
 
 /** A WeChat ID, or the phone number that finds the account. */
-export const wechatId = z.string().transform((typed, context) => {
+const wechatId = z.string().transform((typed, context) => {
   const value = compact(typed);
   return /^\+?[\w-]{5,30}$/.test(value) ? value : addProblem(context, { code: 'wechatId' });
 });

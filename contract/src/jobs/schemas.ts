@@ -124,7 +124,7 @@ export const jobTotals = z.object({
 export type JobTotals = z.infer<typeof jobTotals>;
 
 /** Each field's own rule. `jobForm` adds the rule between the two figures. */
-export const jobFields = z.object({
+const jobFields = z.object({
   title: line(limits.jobTitle),
   discipline,
   type: jobType,
@@ -139,7 +139,6 @@ export const jobFields = z.object({
 });
 
 export const jobForm = withSalaryRule(jobFields, 'job');
-export type JobFormInput = z.input<typeof jobForm>;
 export type JobForm = z.output<typeof jobForm>;
 
 export const newJob = withSalaryRule(

@@ -7,7 +7,6 @@ export const reportCategories = [
   'stolenWork',
   'other',
 ] as const;
-export type ReportCategory = (typeof reportCategories)[number];
 
 export const reportStates = ['open', 'dismissed', 'actioned'] as const;
 export type ReportState = (typeof reportStates)[number];

@@ -10,6 +10,7 @@ import { conversationFor, eventAbout, messageFrom } from '@/testing/chat';
 import { chatSocket } from '@/testing/chatStandIn';
 import { currentRoute, renderScreen } from '@/testing/render';
 import { callsTo, noAnswer, serve } from '@/testing/server';
+import { fill, press } from '@/testing/user';
 import { MessagesScreen } from './MessagesScreen';
 
 function chatWith(
@@ -78,12 +79,12 @@ test('filters and search work on what the device knows, even offline', async () 
   await screen.findByText('Bo');
   serve({ 'GET /conversations': () => Promise.reject(noAnswer()) });
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Unread' }));
+  await press('Unread', 'checkbox');
   expect(names()).toEqual(['Bo']);
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Interview' }));
+  await press('Interview', 'checkbox');
   expect(names()).toEqual(['Chen']);
-  fireEvent.changeText(screen.getByLabelText('Search by name or job'), 'ＡＮ nobody');
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all' }));
+  await fill('Search by name or job', 'ＡＮ nobody');
+  await press('Show all');
   expect(names()).toHaveLength(3);
 });
 

@@ -2,24 +2,22 @@ import type { Portfolio } from '@art-jobs/contract/seekers/portfolio';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '@/app/navigation/navigationRef';
-import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import { api } from '@/lib/api/api';
 import { errorText } from '@/lib/api/errorText';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useSingleUpload } from '@/lib/features/media/useSingleUpload';
-import { describeSeeker } from '@/lib/features/seekers/describeSeeker';
 import { refreshPortfolio } from '@/lib/features/seekers/ownPortfolio';
 import { useTranslation } from '@/lib/i18n';
+import { Identity } from './Identity';
 
 export function IdentityEditor({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { displayName, avatarUrl } = portfolio;
+  const { avatarUrl } = portfolio;
   const { pending, pick, retry } = useSingleUpload('image', ({ mediaPath }) =>
     api('PUT /me/avatar', { body: { mediaPath } }).then(refreshPortfolio),
   );
@@ -27,19 +25,17 @@ export function IdentityEditor({ portfolio }: { portfolio: Portfolio }): ReactEl
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <Avatar name={displayName} url={avatarUrl} size={64} />
-        <View className="flex-1">
-          <Text variant="title">{displayName}</Text>
-          <Text tone="muted">{describeSeeker(portfolio)}</Text>
-        </View>
-        <IconButton
-          icon="create-outline"
-          color="link"
-          label={t('portfolio.editBasics')}
-          onPress={() => navigation.navigate('Expectations')}
-        />
-      </View>
+      <Identity
+        portfolio={portfolio}
+        trailing={
+          <IconButton
+            icon="create-outline"
+            color="link"
+            label={t('portfolio.editBasics')}
+            onPress={() => navigation.navigate('Expectations')}
+          />
+        }
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"

@@ -4,14 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { SeekerTerms } from '@/components/seekers/SeekerCard';
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { describeSeeker } from '@/lib/features/seekers/describeSeeker';
 import { useTranslation } from '@/lib/i18n';
 import { ExperienceRow } from './ExperienceRow';
+import { Identity } from './Identity';
 import { TileGrid } from './TileGrid';
 import { workLabel, WorkThumbnail } from './WorkThumbnail';
 
@@ -22,19 +21,13 @@ export function PortfolioView({
   portfolio: Portfolio | SharedPortfolio;
 }): ReactElement {
   const { t } = useTranslation();
-  const { displayName, avatarUrl, bio, works, experiences } = portfolio;
+  const { bio, works, experiences } = portfolio;
   const [opened, setOpened] = useState<number>();
 
   return (
     <View className="gap-4">
       <Card className="gap-3">
-        <View className="flex-row items-center gap-3">
-          <Avatar name={displayName} url={avatarUrl} size={64} />
-          <View className="flex-1">
-            <Text variant="title">{displayName}</Text>
-            <Text tone="muted">{describeSeeker(portfolio)}</Text>
-          </View>
-        </View>
+        <Identity portfolio={portfolio} />
         {'status' in portfolio && <SeekerTerms seeker={portfolio} />}
         {bio ? (
           <Text variant="prose" selectable>

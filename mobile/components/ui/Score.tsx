@@ -14,7 +14,7 @@ const levels = [
 ] as const;
 const lowest = { from: 0, name: 'low', tone: 'neutral', bar: 'bg-outline' } as const;
 
-export function scoreLevel(score: number): (typeof levels)[number] | typeof lowest {
+function scoreLevel(score: number): (typeof levels)[number] | typeof lowest {
   return levels.find((level) => score >= level.from) ?? lowest;
 }
 

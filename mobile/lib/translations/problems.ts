@@ -28,7 +28,6 @@ export const zhProblems: Record<ProblemCode, string> = {
   date: '请输入日期，如 2024-09-01',
   zonedTime: '请输入带时区的时间，例如 2027-03-01T10:00+08:00',
   notFuture: '请选择将来的时间',
-  notPast: '日期不能晚于今天',
   endBeforeStart: '结束时间不能早于开始时间',
   bodyOrVideo: '请填写正文或添加视频',
   notYourUpload: '请使用你本人上传的文件',

@@ -11,12 +11,6 @@ type Release = () => Promise<void>;
 
 const ATTEMPTS = 5;
 
-export class DataDirInUseError extends OperatorError {
-  constructor(dataDir: string) {
-    super(`Another Art Jobs process is using ${dataDir}. Stop it, or set another DATA_DIR.`);
-  }
-}
-
 /** A folder that only the owner can enter, for sockets and other things of a running process. */
 export async function runDirOf(dataDir: string): Promise<string> {
   const runDir = join(dataDir, 'run');
@@ -63,5 +57,7 @@ export async function lockDataDir(dataDir: string): Promise<Release> {
     if (release) return release;
     await sleep(randomInt(10, 100));
   }
-  throw new DataDirInUseError(dataDir);
+  throw new OperatorError(
+    `Another Art Jobs process is using ${dataDir}. Stop it, or set another DATA_DIR.`,
+  );
 }

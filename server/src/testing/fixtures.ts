@@ -3,12 +3,12 @@ import type { Session } from '@art-jobs/contract/accounts/schemas';
 import type { RouteInput, RouteOutput } from '@art-jobs/contract/api';
 import type { Role, VerifyState } from '@art-jobs/contract/vocabulary';
 import jwt from 'jsonwebtoken';
-import sharp from 'sharp';
 import { hashPassword } from '../features/accounts/passwords';
 import { refreshSession, startSession } from '../features/accounts/sessions';
 import { createUser, findUserByEmail } from '../features/accounts/users';
 import { found } from '../platform/http/ApiError';
 import type { Platform } from '../platform/platform';
+import { plainJpeg, uploadImage } from './mediaSamples';
 import { createTestClient, type TestClient } from './testClient';
 
 export const TEST_PASSWORD = 'test-password';
@@ -30,6 +30,19 @@ type JobInput = RouteInput<'POST /jobs'>['body'];
 type EmployerOptions = Partial<InstitutionInput> & {
   displayName?: string;
   verifyState?: VerifyState;
+};
+
+export const PIANO_JOB: JobInput = {
+  title: '钢琴老师',
+  discipline: 'music',
+  type: 'fullTime',
+  city: '510100',
+  salaryMin: 8000,
+  salaryMax: 12_000,
+  description: '负责少儿一对一课程。',
+  requirements: '音乐专业本科。',
+  headcount: 1,
+  state: 'open',
 };
 
 /** People and records, made through the API as users make them. */
@@ -114,33 +127,8 @@ export function createFixtures(platform: Platform, url: string): Fixtures {
       }
       return { ...owner, institutionId: id };
     },
-    job: (employer, job) =>
-      employer.call('POST /jobs', {
-        body: {
-          title: '钢琴老师',
-          discipline: 'music',
-          type: 'fullTime',
-          city: '510100',
-          salaryMin: 8000,
-          salaryMax: 12_000,
-          description: '负责少儿一对一课程。',
-          requirements: '音乐专业本科。',
-          headcount: 1,
-          state: 'open',
-          ...job,
-        },
-      }),
-    async image(owner) {
-      const bytes = await sharp({
-        create: { width: 64, height: 48, channels: 3, background: '#2563EB' },
-      })
-        .jpeg()
-        .toBuffer();
-      const body = new FormData();
-      body.set('kind', 'image');
-      body.set('file', new Blob([bytes]), 'photo.jpg');
-      return owner.call('POST /media', { body } as RouteInput<'POST /media'>);
-    },
+    job: (employer, job) => employer.call('POST /jobs', { body: { ...PIANO_JOB, ...job } }),
+    image: async (owner) => uploadImage(owner, await plainJpeg()),
   };
   return fixtures;
 }

@@ -8,7 +8,7 @@ import { seekers } from '../seekers/tables';
 import { seekerVisibleTo, type Onlooker } from '../visibility/visibility';
 import { applications } from './tables';
 
-export function noApplicants(): ApplicantCounts {
+function noApplicants(): ApplicantCounts {
   return Object.fromEntries(applicationStates.map((state) => [state, 0])) as ApplicantCounts;
 }
 

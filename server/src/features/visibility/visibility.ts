@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from '../../platform/database/database';
-import { ApiError } from '../../platform/http/ApiError';
+import { found } from '../../platform/http/ApiError';
 import type { Viewer } from '../../platform/http/viewer';
 import { seekers } from '../seekers/tables';
 
@@ -52,23 +52,15 @@ export function seekerVisibleTo({
   end)`;
 }
 
-export async function canSeeSeeker(
-  db: Queryable,
-  onlooker: Onlooker,
-  seekerId: string,
-): Promise<boolean> {
-  const found = await db
-    .select({ userId: seekers.userId })
-    .from(seekers)
-    .where(and(eq(seekers.userId, seekerId), seekerVisibleTo(onlooker)));
-  return found.length > 0;
-}
-
 /** Hidden, blocked and non-existent profiles give the same answer. */
 export async function requireVisibleSeeker(
   db: Queryable,
   onlooker: Onlooker,
   seekerId: string,
 ): Promise<void> {
-  if (!(await canSeeSeeker(db, onlooker, seekerId))) throw new ApiError('profile_unavailable');
+  const [seeker] = await db
+    .select({ userId: seekers.userId })
+    .from(seekers)
+    .where(and(eq(seekers.userId, seekerId), seekerVisibleTo(onlooker)));
+  found(seeker, 'profile_unavailable');
 }

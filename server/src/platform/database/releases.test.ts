@@ -1,9 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { afterEach, expect, test } from 'vitest';
 import { freshDatabase } from '../../testing/openTestPlatform';
+import { scratchFolder } from '../../testing/scratchFolder';
 import { createTestClient } from '../../testing/testClient';
 import { startTestServer } from '../../testing/testServer';
 import { createCleanups } from '../cleanups';
@@ -20,8 +18,7 @@ afterEach(cleanups.run);
 
 /** A store that outlives its first opening. */
 async function lastingStore(): Promise<Pick<Config, 'database' | 'dataDir'>> {
-  const dataDir = await mkdtemp(join(tmpdir(), 'art-jobs-release-'));
-  cleanups.add(() => rm(dataDir, { recursive: true }));
+  const dataDir = await scratchFolder(cleanups);
   const database = await freshDatabase(cleanups);
   return { dataDir, database: database.kind === 'server' ? database : { kind: 'disk' } };
 }
