@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { invalidate } from '@/lib/api/queryClient';
+import { useServerConfig } from '@/lib/api/useServerConfig';
+import { accountStorage } from '@/lib/platform/storage';
 import { employer, seeker } from '@/testing/accounts';
 import { portfolio, seekerCard } from '@/testing/portfolios';
 import { currentRoute, renderScreen } from '@/testing/render';
@@ -115,3 +117,24 @@ test('a shared portfolio opens signed out, with no word of pay', async () => {
   expect(await screen.findByText(portfolio.bio)).toBeOnTheScreen();
   expect(screen.queryByText(/Expects/)).toBeNull();
 });
+
+test.each([CandidatesScreen, SeekerSearchScreen])(
+  '%p writes no card to the device',
+  async (List) => {
+    const stored = () => accountStorage(employer.id).getText('cache');
+    function WithStoredQuery(props) {
+      useServerConfig();
+      return <List {...props} />;
+    }
+    const seekers = { items: [seekerCard], nextCursor: null };
+    await renderScreen(WithStoredQuery, {
+      me: employer,
+      replies: { ...list([pianist]), 'GET /seekers': seekers },
+    });
+    await screen.findByText('Lin Yu');
+    serve({ 'GET /config': { publicUrl: 'https://saved.example' } });
+    await act(() => invalidate('GET /config'));
+    await waitFor(async () => expect(await stored()).toContain('saved.example'));
+    expect(await stored()).not.toContain('Lin Yu');
+  },
+);

@@ -18,8 +18,8 @@ interface CandidateListProps {
 export function CandidateList({ filter, onClearFilter }: CandidateListProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const list = usePagedQuery('GET /candidates/today', {}, { persist: true });
-  // The whole day's list is one page, so filtering it here is instant and works offline.
+  const list = usePagedQuery('GET /candidates/today', {});
+  // The whole day's list is one page, so filtering it here is instant.
   const fits = ({ discipline, city }: Candidate): boolean =>
     (filter.discipline ?? discipline) === discipline && (filter.city ?? city) === city;
 

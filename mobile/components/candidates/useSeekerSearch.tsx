@@ -26,7 +26,7 @@ export function useSeekerSearch(requestId?: string, initial: SeekerFilter = {}):
   const query = usePagedQuery(
     'GET /seekers',
     { query: { q, requestId, ...filter } },
-    { keepPrevious: true, persist: q === '' && requestId === undefined },
+    { keepPrevious: true },
   );
 
   return {

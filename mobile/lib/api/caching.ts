@@ -5,7 +5,7 @@ import { CACHE_LIFETIME_MS } from './persistedCache';
 import { queryClient } from './queryClient';
 
 export interface CachingOptions {
-  /** Keeps the data on the device, for offline use. Never for other people's portfolios. */
+  /** Keeps the data on the device, for offline use. Never for seekers' cards or portfolios, which a block must take away. */
   persist?: boolean;
   enabled?: boolean;
   staleTime?: number;

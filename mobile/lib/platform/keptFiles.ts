@@ -33,7 +33,9 @@ export async function discardKeptFile(key: string): Promise<void> {
   if (file.exists) file.delete();
 }
 
+/** Also empties the cache folder, where the photo picker leaves a copy of every choice. */
 export async function eraseKeptFiles(userId: string): Promise<void> {
   const folder = new Directory(Paths.document, 'queued', userId);
   if (folder.exists) folder.delete();
+  await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
 }

@@ -1,5 +1,5 @@
 import '@/testing/render';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { eraseSession, saveSession } from '@/lib/session/lifecycle';
 import { seeker, sessionFor } from '@/testing/accounts';
@@ -14,4 +14,15 @@ test('downloaded data leaves the phone at sign-out', async () => {
   expect(await new File(uri).text()).toBe('{}');
   await eraseSession();
   expect(new File(uri).exists).toBe(false);
+});
+
+test("the photo picker's copies leave the phone at sign-out", async () => {
+  await saveSession(sessionFor(seeker));
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  folder.create({ intermediates: true });
+  const copies = [new File(folder, 'licence.jpg'), new File(Paths.cache, 'recital.mov')];
+  for (const copy of copies) copy.create();
+  expect(copies.map(({ exists }) => exists)).toEqual([true, true]);
+  await eraseSession();
+  expect(copies.map(({ exists }) => exists)).toEqual([false, false]);
 });
