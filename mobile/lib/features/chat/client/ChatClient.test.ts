@@ -369,6 +369,16 @@ describe('threads and counts', () => {
     expect(client.inbox.find(ID)?.unread).toBe(0);
   });
 
+  test('a muted chat keeps its own count, and adds nothing to the total', async () => {
+    for (const body of 'ab') peerWrites(body);
+    const { inbox } = await launch();
+    inbox.update(ID, (known) => ({ ...known, muted: true }));
+    const report = { conversationId: ID, lastSeq: 3, readSeq: 0, count: 3 };
+    chatSocket().push('unread.count', { ...report, total: 7, version: 9 });
+    expect(inbox.find(ID)?.unread).toBe(3);
+    expect(unreadTotal(inbox.store.getState())).toBe(4);
+  });
+
   test('a late count never undoes a newer one', async () => {
     for (const body of 'ab') peerWrites(body);
     const client = await launch();

@@ -19,10 +19,12 @@ interface StoredInbox {
   total: number;
 }
 
-/** Less what has been read here and not yet counted by the server. */
+/** Less the muted chats, and what has been read here and not yet counted by the server. */
 export function unreadTotal({ conversations, counted }: InboxState): number {
   let total = counted.total;
-  for (const known of conversations.values()) total -= known.counted.count - known.unread;
+  for (const known of conversations.values()) {
+    total -= known.counted.count - (known.muted ? 0 : known.unread);
+  }
   return Math.max(0, total);
 }
 
