@@ -8,6 +8,7 @@ import { callsTo, noAnswer, refusal, serve } from '@/testing/server';
 import { api, upload } from './api';
 import { http } from './http';
 import { isOnline } from './online';
+import { freshAccessToken } from './tokens';
 
 const renewed = sessionFor(seeker);
 const fail = (error: Error) => () => Promise.reject(error);
@@ -95,4 +96,13 @@ test('an upload renews an expired token first, has no time limit and reports pro
   expect(sent.timeout).toBe(0);
   sent.onUploadProgress!({ progress: 0.5 } as never);
   expect(onProgress).toHaveBeenCalledWith(0.5);
+});
+
+test('a token is read by an atob that insists on padding', async () => {
+  const decode = jest.spyOn(globalThis, 'atob');
+  const session = sessionFor(seeker);
+  // {"exp":99999999999}, unpadded.
+  await saveSession({ ...session, accessToken: 'header.eyJleHAiOjk5OTk5OTk5OTk5fQ.signature' });
+  await freshAccessToken();
+  expect(decode).toHaveBeenLastCalledWith('eyJleHAiOjk5OTk5OTk5OTk5fQ==');
 });

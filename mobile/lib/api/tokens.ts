@@ -50,8 +50,9 @@ export async function renewAccessToken(staleToken: string): Promise<string> {
 }
 
 function expiryOf(token: string): number {
-  const payload = token.split('.')[1] ?? '';
-  const claims = JSON.parse(atob(payload.replaceAll('-', '+').replaceAll('_', '/'))) as {
+  const payload = (token.split('.')[1] ?? '').replaceAll('-', '+').replaceAll('_', '/');
+  // A token leaves out the padding that Hermes' atob has insisted on (facebook/hermes#1379).
+  const claims = JSON.parse(atob(payload.padEnd(Math.ceil(payload.length / 4) * 4, '='))) as {
     exp: number;
   };
   return claims.exp * 1000;
