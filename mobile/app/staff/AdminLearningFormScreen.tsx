@@ -8,12 +8,15 @@ import { useTranslation } from '@/lib/i18n';
 import type { ScreenProps } from '../routes';
 
 function SavedItemForm({ id, onDone }: { id: string; onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
   const query = useApiQuery('GET /learning/:id', { params: { id } });
+  const item = query.data;
   // A form reads its defaults once, so it starts again if the cached item proves stale.
+  if (item) return <LearningForm key={JSON.stringify(item)} item={item} onDone={onDone} />;
   return (
-    <QueryState query={query}>
-      {(item) => <LearningForm key={JSON.stringify(item)} item={item} onDone={onDone} />}
-    </QueryState>
+    <Screen title={t('admin.learning.form')}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
   );
 }
 
@@ -21,7 +24,6 @@ export function AdminLearningFormScreen({
   route,
   navigation,
 }: ScreenProps<'AdminLearningForm'>): ReactElement {
-  const { t } = useTranslation();
   const id = route.params?.itemId;
 
   function finish(): void {
@@ -29,9 +31,5 @@ export function AdminLearningFormScreen({
     void invalidate('GET /admin/learning');
   }
 
-  return (
-    <Screen title={t('admin.learning.form')}>
-      {id ? <SavedItemForm id={id} onDone={finish} /> : <LearningForm onDone={finish} />}
-    </Screen>
-  );
+  return id ? <SavedItemForm id={id} onDone={finish} /> : <LearningForm onDone={finish} />;
 }

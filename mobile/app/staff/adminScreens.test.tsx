@@ -14,7 +14,7 @@ test('the console counts what waits, and opens it', async () => {
     me,
     replies: { 'GET /admin/waiting': { institutions: 2, reports: 0, tickets: 0 } },
   });
-  fireEvent.press(await screen.findByText('2 waiting'));
+  fireEvent.press(await screen.findByLabelText('2 waiting'));
   expect(currentRoute()).toMatchObject({ name: 'AdminInstitutions' });
 });
 
@@ -66,7 +66,7 @@ test.each([
       reporter: { name: 'Lin' },
       evidence: { messages },
     },
-    'Reported: [Photo]',
+    'Other side: [Photo]',
   ],
   ['AdminUsers', 'users', { role: 'consultant', displayName: 'Xu', suspended: true }, 'Restore'],
   [

@@ -10,6 +10,7 @@ import { DateTimeField } from '@/components/ui/form/DateTimeField';
 import { DraftNotice } from '@/components/ui/form/DraftNotice';
 import { SubmitButton } from '@/components/ui/form/SubmitButton';
 import { TextField } from '@/components/ui/form/TextField';
+import { Screen } from '@/components/ui/Screen';
 import { api } from '@/lib/api/api';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { disciplineChoices } from '@/lib/format/choices';
@@ -63,8 +64,22 @@ export function LearningForm({
     if (await confirm(question)) removal.mutate({ params: { id } });
   }
 
-  return (
+  const footer = (
     <>
+      {item && (
+        <Button
+          variant="dangerSoft"
+          label={t('common.delete')}
+          loading={removal.isPending}
+          onPress={() => remove(item.id)}
+        />
+      )}
+      <SubmitButton form={form} label={t('common.save')} className="flex-1" />
+    </>
+  );
+
+  return (
+    <Screen title={t('admin.learning.form')} footer={footer}>
       <DraftNotice form={form} />
       <TextField control={control} name="title" label={t('admin.learning.title')} />
       <MediaField
@@ -103,15 +118,6 @@ export function LearningForm({
         label={t('admin.learning.date')}
         hint={t('admin.learning.dateHint')}
       />
-      <SubmitButton form={form} label={t('common.save')} />
-      {item && (
-        <Button
-          variant="dangerSoft"
-          label={t('common.delete')}
-          loading={removal.isPending}
-          onPress={() => remove(item.id)}
-        />
-      )}
-    </>
+    </Screen>
   );
 }

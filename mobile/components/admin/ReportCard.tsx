@@ -6,11 +6,19 @@ import { useAppNavigation } from '@/app/navigation/navigationRef';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { chooseAction } from '@/components/ui/dialogs';
+import { chooseAction, confirm } from '@/components/ui/dialogs';
 import { Text } from '@/components/ui/Text';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { formatAgo } from '@/lib/format/time';
 import { useTranslation } from '@/lib/i18n';
+import { sanctionQuestion } from './questions';
+
+const actionIcons = {
+  dismiss: 'close-circle-outline',
+  takeDownJob: 'eye-off-outline',
+  suspendUser: 'person-remove-outline',
+  suspendInstitution: 'ban-outline',
+} as const;
 
 function EvidenceText({
   evidence: { job, messages },
@@ -55,11 +63,14 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
   async function decide(): Promise<void> {
     const options = actionsFor(report).map((value) => ({
       value,
+      icon: actionIcons[value],
       label: t(`admin.reports.action.${value}`),
       destructive: value !== 'dismiss',
     }));
     const action = await chooseAction(title, options);
-    if (action) resolve.mutate({ params: { id }, body: { action } });
+    if (!action || (action !== 'dismiss' && !(await confirm(sanctionQuestion(report, action)))))
+      return;
+    resolve.mutate({ params: { id }, body: { action } });
   }
 
   const view = (): void =>

@@ -3,6 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/dialogs';
 import { useApiMutation } from '@/lib/api/useApiMutation';
 import { useTranslation } from '@/lib/i18n';
+import { suspensionQuestion } from './questions';
 
 interface SuspendButtonProps {
   kind: 'users' | 'institutions';
@@ -20,11 +21,9 @@ export function SuspendButton({
   const move = suspended ? 'restore' : 'suspend';
 
   async function ask(): Promise<void> {
-    const question = {
-      title: t(`admin.${move}Title`, { name }),
-      confirmLabel: t(`admin.${move}`),
-      destructive: !suspended,
-    };
+    const question = suspended
+      ? { title: t('admin.restoreTitle', { name }), confirmLabel: t('admin.restore') }
+      : suspensionQuestion(kind, name);
     if (await confirm(question)) change.mutate({ params: { id }, body: { suspended: !suspended } });
   }
 

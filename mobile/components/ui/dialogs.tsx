@@ -39,7 +39,7 @@ export function dismissDialog(): void {
   useDialog.getState().open?.dismiss();
 }
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -69,12 +69,17 @@ export async function confirm({
         </Text>
       ) : null}
       <View className="mt-3 flex-row flex-wrap gap-3 self-stretch">
-        <Button variant="outline" label={cancelLabel} onPress={() => answer()} className="grow" />
+        <Button
+          variant="outline"
+          label={cancelLabel}
+          onPress={() => answer()}
+          className="max-w-full grow"
+        />
         <Button
           variant={destructive ? 'danger' : 'primary'}
           label={confirmLabel}
           onPress={() => answer(true)}
-          className="grow"
+          className="max-w-full grow"
         />
       </View>
     </ScrollView>

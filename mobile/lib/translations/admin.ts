@@ -17,8 +17,13 @@ export const admin = subject({
     restore: 'Restore',
     suspendTitle: 'Suspend {{name}}?',
     restoreTitle: 'Restore {{name}}?',
+    suspendMessage: {
+      users: 'They cannot sign in until you restore them, and any jobs that they posted close.',
+      institutions: 'Its jobs are hidden and its members cannot write, until you restore it.',
+    },
     review: {
       search: 'Name or credit code',
+      pending: 'Pending',
       checkDigit: 'The check digit does not match. Compare the code with the licence.',
       codeHeld: '{{name}} already holds this code.',
       codeSuspended: '{{name}} was suspended while it held this code.',
@@ -36,7 +41,9 @@ export const admin = subject({
       view: 'View',
       decide: 'Decide',
       reporter: 'Reporter',
-      reported: 'Reported',
+      reported: 'Other side',
+      takeDownTitle: 'Take this job down?',
+      takeDownMessage: 'It closes, and the employer cannot reopen it.',
       action: {
         dismiss: 'Dismiss',
         takeDownJob: 'Take the job down',
@@ -114,8 +121,13 @@ export const admin = subject({
     restore: '恢复',
     suspendTitle: '停用{{name}}？',
     restoreTitle: '恢复{{name}}？',
+    suspendMessage: {
+      users: '恢复前该用户无法登录，其发布的职位将关闭。',
+      institutions: '恢复前，其职位不再展示，成员也无法发送消息。',
+    },
     review: {
       search: '机构名称或信用代码',
+      pending: '待审核',
       checkDigit: '校验位不符，请与证照仔细核对。',
       codeHeld: '{{name}}已在使用该代码。',
       codeSuspended: '{{name}}曾使用该代码，现已被停用。',
@@ -134,6 +146,8 @@ export const admin = subject({
       decide: '处理',
       reporter: '举报人',
       reported: '被举报人',
+      takeDownTitle: '下架该职位？',
+      takeDownMessage: '职位将关闭，招聘方无法重新开放。',
       action: {
         dismiss: '驳回举报',
         takeDownJob: '下架职位',

@@ -35,7 +35,7 @@ export const consultants = subject({
     release: 'Release',
     finish: 'Mark done',
     finishTitle: 'Mark this request done?',
-    finishMessage: 'Seekers on the shortlist: {{number}}. You cannot change it afterwards.',
+    finishMessage: 'The shortlist of {{number}} cannot be changed afterwards.',
     find: 'Find seekers',
     viewProfile: 'View profile',
     viewProfileOf: 'View profile of {{name}}',
