@@ -11,7 +11,7 @@ import { serve } from '@/testing/server';
 import { App } from './App';
 import { loadDeferred } from './navigation/deferredScreen';
 import { navigationRef, openTab } from './navigation/navigationRef';
-import { stackRoutes, type TabName } from './routes';
+import { stackRoutes, tabPaths, type TabName } from './routes';
 
 jest.mock('@/components/chat/ChatHost', () => ({ ChatHost: () => null }));
 
@@ -59,14 +59,20 @@ test('the Messages tab counts unread messages, up to 99+', async () => {
   expect(routeName()).toBe('Messages');
 });
 
-test.each<[string, Profile, TabName[]]>([
+const homes: [string, Profile, TabName[]][] = [
   ['seeker', seeker, ['Jobs', 'Applications', 'Messages', 'Learn', 'Me']],
   ['employer', employer, ['Candidates', 'MyJobs', 'Messages', 'Me']],
   ['new seeker', newcomer, []],
   ['new employer', { ...employer, membership: null }, []],
   ['consultant', { ...newcomer, role: 'consultant' }, []],
   ['admin', { ...newcomer, role: 'admin' }, []],
-])('the home of the %s draws', async (_who, me, tabs) => {
+];
+
+test('the homes below hold every tab', () => {
+  expect(new Set(homes.flatMap(([, , tabs]) => tabs))).toEqual(new Set(Object.keys(tabPaths)));
+});
+
+test.each(homes)('the home of the %s draws', async (_who, me, tabs) => {
   await launch(me);
   await expectScreenDrawn();
   for (const tab of tabs) {

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { CountBadge } from '@/components/ui/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TEXT_SCALE } from '@/components/ui/textScale';
 import { useTranslation } from '@/lib/i18n';
 import { shadows } from '@/lib/theme/palette';
 import { useUnreadTotal } from '@/stores/unread';
@@ -51,6 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 tone={selected ? 'link' : 'muted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={TEXT_SCALE.bars}
               >
                 {label}
               </Text>

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { TEXT_SCALE } from '@/components/ui/textScale';
 
 /** A strip of two or three figures, each under its name. */
 export function Figures({
@@ -20,7 +21,11 @@ export function Figures({
           <Text variant="caption" tone="muted" className="text-center">
             {label}
           </Text>
-          <Text variant="subheading" className="text-center">
+          <Text
+            variant="subheading"
+            maxFontSizeMultiplier={TEXT_SCALE.bars}
+            className="text-center"
+          >
             {value}
           </Text>
         </View>

@@ -1,13 +1,15 @@
 import { StatusBar } from 'expo-status-bar';
 import type { MediaKind } from '@art-jobs/contract/vocabulary';
-import { useRef, useState, type ReactElement } from 'react';
-import { Modal, ScrollView, View, type GestureResponderEvent } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useCloseOnLeave } from '@/components/ui/useCloseOnLeave';
 import { useTranslation } from '@/lib/i18n';
 import { Picture } from './Picture';
 import { VideoPlayer } from './VideoPlayer';
+import { Zoomable } from './Zoomable';
 
 export interface ViewerItem {
   mediaUrl: string;
@@ -23,22 +25,9 @@ interface MediaViewerProps {
   onClose: () => void;
 }
 
-const SWIPE_DISTANCE = 60;
-const fillHeight = { flex: 1 };
-
 function FullImage({ item, onSwipe }: { item: ViewerItem; onSwipe: (step: number) => void }) {
   const { t } = useTranslation();
   const [failed, setFailed] = useState(false);
-  const start = useRef<number>(undefined);
-  const isZoomed = useRef(false);
-  const xOf = ({ nativeEvent }: GestureResponderEvent): number =>
-    nativeEvent.changedTouches[0]?.pageX ?? 0;
-
-  function endTouch(event: GestureResponderEvent): void {
-    const distance = start.current === undefined ? 0 : start.current - xOf(event);
-    if (!isZoomed.current && Math.abs(distance) > SWIPE_DISTANCE) onSwipe(Math.sign(distance));
-  }
-
   if (failed) {
     return (
       <Text role="alert" tone="on-primary" className="m-auto px-8 text-center">
@@ -47,15 +36,7 @@ function FullImage({ item, onSwipe }: { item: ViewerItem; onSwipe: (step: number
     );
   }
   return (
-    <ScrollView
-      maximumZoomScale={4}
-      contentContainerStyle={fillHeight}
-      onScroll={({ nativeEvent }) => (isZoomed.current = nativeEvent.zoomScale > 1)}
-      onTouchStart={(event) =>
-        (start.current = event.nativeEvent.touches.length === 1 ? xOf(event) : undefined)
-      }
-      onTouchEnd={endTouch}
-    >
+    <Zoomable onSwipe={onSwipe}>
       {item.thumbUrl ? <Picture url={item.thumbUrl} contentFit="contain" /> : null}
       <Picture
         url={item.mediaUrl}
@@ -63,7 +44,7 @@ function FullImage({ item, onSwipe }: { item: ViewerItem; onSwipe: (step: number
         contentFit="contain"
         onError={() => setFailed(true)}
       />
-    </ScrollView>
+    </Zoomable>
   );
 }
 
@@ -72,6 +53,7 @@ export function MediaViewer({ items, startAt = 0, onClose }: MediaViewerProps): 
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const [index, setIndex] = useState(startAt);
+  useCloseOnLeave(onClose);
   const item = items[index];
   const move = (step: number): void => setIndex(items[index + step] ? index + step : index);
   const stepButton = (step: 1 | -1): ReactElement => (

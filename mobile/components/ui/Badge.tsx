@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
+import { TEXT_SCALE } from './textScale';
 
 interface BadgeProps {
   label: string;
@@ -36,7 +37,7 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count <= 0) return null;
   return (
     <View className="min-w-[18px] items-center rounded-full bg-alert px-1">
-      <Text variant="tag" tone="on-primary" maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" tone="on-primary" maxFontSizeMultiplier={TEXT_SCALE.bars}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfHour } from 'date-fns/startOfHour';
 import { useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { formatDate, formatDateTime } from '@/lib/format/time';
 import { currentLanguage, useTranslation } from '@/lib/i18n';
 import { dateTimeValue, type DateTimeInputProps } from './dateTimeValue';
@@ -23,6 +23,7 @@ export function DateTimeInput({
   const pick = (_event: unknown, picked: Date): void => onChange(dateTimeValue(picked, mode));
 
   function open(): void {
+    Keyboard.dismiss();
     if (Platform.OS === 'ios') {
       // The wheel reports only a turn, so the date that it starts on is taken at once.
       if (!value) pick(undefined, date);

@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/lib/theme/useColors';
+import { useTextScale } from './textScale';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -49,6 +50,7 @@ export function Input({
           setFocused(false);
           onBlur?.(event);
         }}
+        {...useTextScale()}
         {...props}
       />
       {trailing}

@@ -33,21 +33,23 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconDisc icon={icon} tone={destructive ? 'danger' : 'primary'} /> : leading}
-      <View className="flex-1">
-        <Text variant="prose" tone={destructive ? 'danger' : 'ink'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="muted">
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <View className={value ? 'max-w-full grow' : 'flex-1'}>
+          <Text variant="prose" tone={destructive ? 'danger' : 'ink'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text tone="muted" className="max-w-full">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text tone="muted" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="hint" />)}
     </>
   );

@@ -3,6 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalLayer } from './ModalLayer';
+import { MaxTextScale, TEXT_SCALE } from './textScale';
+import { useCloseOnLeave } from './useCloseOnLeave';
 
 interface OverlayProps {
   label: string;
@@ -16,6 +18,7 @@ interface OverlayProps {
 /** A panel over a dimmed screen. A tap outside, Escape or Android's back button closes it. */
 export function Overlay({ label, onClose, kind, tall, children }: OverlayProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  useCloseOnLeave(onClose);
   const sheet = kind === 'sheet';
   return (
     <ModalLayer label={label} onClose={onClose}>
@@ -33,7 +36,7 @@ export function Overlay({ label, onClose, kind, tall, children }: OverlayProps):
           )}
           style={{ paddingBottom: sheet ? bottom : 0 }}
         >
-          {children}
+          <MaxTextScale value={TEXT_SCALE.content}>{children}</MaxTextScale>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
       </View>

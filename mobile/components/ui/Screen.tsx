@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardScroll, KeyboardShrink, KeyboardSticky } from './keyboard';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { MaxTextScale, TEXT_SCALE } from './textScale';
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -42,8 +43,10 @@ export function Screen({
     <>
       <View className="border-b border-line bg-surface" style={{ paddingTop: insets.top }}>
         <View className={column}>
-          <ScreenHeader {...header} />
-          {toolbar ? <View className="gap-2 px-4 pb-2">{toolbar}</View> : null}
+          <MaxTextScale value={TEXT_SCALE.bars}>
+            <ScreenHeader {...header} />
+            {toolbar ? <View className="gap-2 px-4 pb-2">{toolbar}</View> : null}
+          </MaxTextScale>
         </View>
       </View>
       <OfflineBanner />
@@ -70,10 +73,10 @@ export function Screen({
           >
             <View className={clsx(column, 'grow gap-4 p-4')}>{children}</View>
           </KeyboardScroll>
-          {strip && <KeyboardSticky>{strip}</KeyboardSticky>}
+          {strip && <KeyboardSticky bottomInset={bottomInset}>{strip}</KeyboardSticky>}
         </>
       ) : (
-        <KeyboardShrink>
+        <KeyboardShrink bottomInset={bottomInset}>
           {top}
           <View className={clsx(column, 'flex-1')} style={contentInset}>
             {children}

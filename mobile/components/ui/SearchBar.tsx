@@ -5,6 +5,7 @@ import { useTranslation } from '@/lib/i18n';
 import { useColors } from '@/lib/theme/useColors';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useTextScale } from './textScale';
 
 interface SearchBarProps extends TextInputProps {
   value: string;
@@ -31,6 +32,7 @@ export function SearchBar({ className, ...props }: SearchBarProps): ReactElement
         autoCapitalize="none"
         autoCorrect={false}
         className="min-w-0 flex-1 py-2.5 text-[16px] text-ink web:outline-none"
+        {...useTextScale()}
         {...props}
       />
       {props.value !== '' && (

@@ -11,7 +11,7 @@ interface SectionProps {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <View className="gap-2">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text role="heading" aria-level={2} variant="subheading" className="shrink">
           {title}
         </Text>

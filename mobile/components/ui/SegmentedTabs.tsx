@@ -19,7 +19,7 @@ export function SegmentedTabs<Value>({
   className,
 }: SegmentedTabsProps<Value>): ReactElement {
   return (
-    <View role="tablist" className={clsx('flex-row rounded-button bg-sunken', className)}>
+    <View role="tablist" className={clsx('flex-row flex-wrap rounded-button bg-sunken', className)}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -29,11 +29,11 @@ export function SegmentedTabs<Value>({
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-auto p-[3px] active:opacity-70"
+            className="min-h-11 max-w-full grow p-[3px] active:opacity-70"
           >
             <View
               className={clsx(
-                'grow justify-center rounded-[9px] border px-2 py-1',
+                'grow justify-center rounded-[9px] border px-1 py-1',
                 selected ? 'border-line bg-surface' : 'border-transparent',
               )}
             >

@@ -10,6 +10,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/lib/theme/useColors';
 import { SheetFooter, SheetHeader, type SheetProps } from './SheetParts';
+import { useCloseOnLeave } from './useCloseOnLeave';
 
 const fullHeight = ['100%'];
 
@@ -27,6 +28,7 @@ function OpenSheet({ onClose, title, children, footer, tall = false }: SheetProp
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  useCloseOnLeave(onClose);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/lib/i18n';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TEXT_SCALE } from './textScale';
 
 interface StepsProps {
   labels: readonly string[];
@@ -46,7 +47,7 @@ export function Steps({ labels, current }: StepsProps): ReactElement {
                 <Text
                   variant="tag"
                   tone={index === current ? 'on-primary' : 'muted'}
-                  allowFontScaling={false}
+                  maxFontSizeMultiplier={TEXT_SCALE.none}
                 >
                   {index + 1}
                 </Text>

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTextScale } from './textScale';
 
 const variants = {
   display: 'text-[28px] leading-[36px] font-bold',
@@ -12,6 +13,13 @@ const variants = {
   label: 'text-[14px] leading-[20px] font-semibold',
   caption: 'text-[12px] leading-[17px]',
   tag: 'text-[12px] leading-[17px] font-semibold',
+};
+
+/** What is large already grows less, as the system's own titles do. */
+const maxScales: Partial<Record<keyof typeof variants, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
 };
 
 const tones = {
@@ -37,7 +45,11 @@ export function Text({
   variant = 'body',
   tone = 'ink',
   className,
+  maxFontSizeMultiplier,
   ...props
 }: TextProps): ReactElement {
-  return <NativeText className={clsx(variants[variant], tones[tone], className)} {...props} />;
+  const scale = useTextScale(maxFontSizeMultiplier ?? maxScales[variant]);
+  return (
+    <NativeText className={clsx(variants[variant], tones[tone], className)} {...scale} {...props} />
+  );
 }

@@ -5,7 +5,12 @@ import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export interface KeyboardFrameProps {
+  /** The padding that the content keeps for the home bar, which the keyboard may cover. */
+  bottomInset: number;
+  children: ReactNode;
+}
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 const ACTION_STRIP_CLEARANCE = 112;
@@ -16,16 +21,18 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
 }
 
 /** Rides on top of the keyboard. */
-export function KeyboardSticky({ children }: { children: ReactNode }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
+export function KeyboardSticky({ bottomInset, children }: KeyboardFrameProps): ReactElement {
+  return <KeyboardStickyView offset={{ opened: bottomInset }}>{children}</KeyboardStickyView>;
 }
 
 /** Fills the screen, and shrinks to the space that the keyboard leaves. */
-export function KeyboardShrink({ children }: { children: ReactNode }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+export function KeyboardShrink({ bottomInset, children }: KeyboardFrameProps): ReactElement {
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.fill}
+    >
       {children}
     </KeyboardAvoidingView>
   );

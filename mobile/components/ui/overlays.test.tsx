@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Modal, Platform } from 'react-native';
+import { BackHandler, Linking, Modal, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { useHardwareBack } from '@/lib/platform/useHardwareBack';
 import { renderScreen } from '@/testing/render';
 import { Button } from './Button';
@@ -64,4 +65,35 @@ test("the back button stays an open sheet's when its screen draws again", async 
   await press('Redraw');
   expect(listeners.some((listener) => listener())).toBe(true);
   expect(leaveStep).not.toHaveBeenCalled();
+});
+
+describe('what covers the screen', () => {
+  function Covered() {
+    const [visible, setVisible] = useState(true);
+    return (
+      <Sheet visible={visible} title="Invite" onClose={() => setVisible(false)}>
+        {null}
+      </Sheet>
+    );
+  }
+  const sheet = () => screen.queryByText('Invite', { includeHiddenElements: true });
+
+  test('closes when another screen opens', async () => {
+    await renderScreen(Covered);
+    expect(sheet()).not.toBeNull();
+    await act(async () => navigationRef.navigate('Settings'));
+    expect(sheet()).toBeNull();
+  });
+
+  test('closes when a link arrives, and a question counts as declined', async () => {
+    const listen = jest.spyOn(Linking, 'addEventListener').mockClear();
+    await renderScreen(Covered);
+    let answer;
+    await act(async () => void (answer = confirm({ title: 'Block?', confirmLabel: 'Yes' })));
+    await act(async () => {
+      for (const [, listener] of listen.mock.calls) listener({ url: 'artjobs://messages' });
+    });
+    expect(await answer).toBe(false);
+    expect(sheet()).toBeNull();
+  });
 });

@@ -4,6 +4,7 @@ import { useRef, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/textScale';
 import { problemText } from '@/lib/api/errorText';
 import { useChatClient } from '@/lib/features/chat/accountClient';
 import { checkText } from '@/lib/features/chat/messageText';
@@ -68,6 +69,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
           value={text}
           onChangeText={type}
           className="max-h-36 min-h-11 min-w-0 flex-1 rounded-[22px] bg-sunken px-4 py-[11px] text-[16px] leading-[22px] text-ink web:outline-none"
+          {...useTextScale()}
           {...useComposerInput(input, text, send)}
         />
         <IconButton

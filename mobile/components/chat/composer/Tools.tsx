@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { chooseAction, confirm } from '@/components/ui/dialogs';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TEXT_SCALE } from '@/components/ui/textScale';
 import { useChatClient } from '@/lib/features/chat/accountClient';
 import { useTranslation } from '@/lib/i18n';
 import { toast } from '@/stores/toast';
@@ -71,7 +72,12 @@ export function Tools({ conversation }: { conversation: Conversation }): ReactEl
           className="min-h-11 flex-1 items-center justify-center gap-0.5 rounded-button py-1 active:bg-sunken"
         >
           <Icon name={icons[tool]} color="link" />
-          <Text variant="caption" tone="muted" className="max-w-full text-center">
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={TEXT_SCALE.bars}
+            className="max-w-full text-center"
+          >
             {t(`chat.tools.${tool}`)}
           </Text>
         </Pressable>
