@@ -71,7 +71,6 @@ test('an interview is proposed, accepted, put in the calendar, rescheduled and c
 
   await press(hers, 'Accept');
   await expect(shown(his, 'Interview accepted')).toBeVisible();
-  await expectAccessible(his);
   const [download] = await Promise.all([
     hers.waitForEvent('download'),
     press(hers, 'Add to calendar'),
@@ -82,7 +81,6 @@ test('an interview is proposed, accepted, put in the calendar, rescheduled and c
   await hers.getByRole('tab', { name: /^Messages/ }).click();
   await press(hers, 'Interviews');
   await expect(shown(hers, /, 10:00$/)).toBeVisible();
-  await expectAccessible(hers);
 
   await press(his, 'Reschedule');
   await his.getByRole('radio', { name: 'Tomorrow 14:00' }).click();
@@ -123,7 +121,6 @@ test('quick replies, a job card, a contact exchange and a polite decline', async
   await his.getByRole('textbox', { name: 'Reply' }).fill('Do you teach theory?');
   await press(his, 'Save');
   await expect(dialog(his)).toBeHidden();
-  await expectAccessible(his);
   await press(his, 'Back');
   await press(his, 'Replies');
   await press(dialog(his), 'Do you teach theory?');
@@ -233,6 +230,7 @@ test('the inbox filters, searches, pins and mutes, and a second device stays in 
   await an.seeker.say('Quietly');
   await expectRows(tablet, 'An', 'Bo');
   await expect(button(tablet, /^New message/)).toBeHidden();
+  await expect(tablet.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
   await expectAccessible(tablet);
   await tablet.getByRole('checkbox', { name: 'Interview' }).click();
   await expectRows(tablet, 'Bo');

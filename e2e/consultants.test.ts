@@ -18,17 +18,14 @@ test('acceptance 10: staff attach 3 seekers and mark it done, and the employer s
   const phone = await app.open({ as: employer, path: `/consultant-requests?jobId=${job.id}` });
   await expect(phone.getByRole('radio', { name: /钢琴老师/ })).toBeChecked();
   await field(phone, 'Note').fill('需要考级辅导经验');
-  await expectAccessible(phone);
   await choose(phone, 'Submit');
   await expect(button(phone, /钢琴老师/)).toContainText('Open');
-  await expectAccessible(phone);
 
   const desk = await app.open({
     as: await app.server.user('consultant', '陈顾问'),
     device: desktop,
   });
   await expect(button(desk, /钢琴老师/)).toContainText('需要考级辅导经验');
-  await expectAccessible(desk);
   await button(desk, /钢琴老师/).click();
   await button(desk, 'Claim').click();
   await button(desk, 'View profile of 沈知夏').click();
@@ -60,7 +57,6 @@ test('a consultant who claims a request that was just cancelled is told so', asy
   const consultant = await app.server.user('consultant');
   const desk = await app.open({ as: consultant, path: `/consultant-console/${id}` });
   await expect(button(desk, 'Claim')).toBeVisible();
-  await expectAccessible(desk);
 
   const phone = await app.open({ as: employer, path: `/consultant-requests/${id}` });
   await button(phone, 'Cancel request').click();

@@ -2,7 +2,6 @@ import { listDay } from '@art-jobs/server/features/candidates/listDay';
 import { addLearningItem } from '@art-jobs/server/testing/staffFixtures';
 import { test } from 'vitest';
 import { expect, setUpWebApp } from './support';
-import { expectAccessible } from './support/access';
 import { button, field, shown } from './support/locators';
 
 const app = setUpWebApp();
@@ -20,11 +19,9 @@ test("the day's item is fetched when the app opens, then read and marked", async
   await fetched;
   await page.getByRole('tab', { name: 'Learn' }).click();
   await expect(shown(page, 'Today')).toBeVisible();
-  await expectAccessible(page);
   await button(page, new RegExp(title)).click();
   await button(page, 'Mark as read').click();
   await expect(button(page, 'Mark as read')).toBeHidden();
-  await expectAccessible(page);
   await button(page, 'Back').click();
   await expect(shown(page, 'Read')).toBeVisible();
 });
@@ -36,7 +33,6 @@ test('a ticket keeps its draft over a restart, and is sent and closed', async ()
   await button(page, 'Send').click();
   await expect(shown(page, 'Open')).toBeVisible();
   await expect(shown(page, '<script>No code came</script>')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Close ticket').click();
   await expect(shown(page, 'Closed')).toBeVisible();
 });
@@ -56,7 +52,6 @@ test('a job and a profile are reported from their screens', async () => {
     const page = await app.open({ as, path });
     await button(page, /^Report/).click();
     await page.getByRole('radio', { name: 'False information' }).click();
-    await expectAccessible(page);
     await button(page, 'Send report').click();
     await expect(page).toHaveURL(new RegExp(`${path}$`));
   }

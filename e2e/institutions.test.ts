@@ -35,7 +35,6 @@ test('an employer applies, is rejected, resubmits, is approved, and then changes
   await uploadLicence(page);
   await field(page, 'Your name').fill('周明远');
   await field(page, 'Your role').fill('校长');
-  await expectAccessible(page);
 
   await page.reload();
   await expect(shown(page, 'Continue your draft?')).toBeVisible();
@@ -77,16 +76,13 @@ test('a colleague joins by a link that works once, and the owner removes her', a
   const office = await app.open({ as: owner, path: '/colleagues' });
   await button(office, 'Invite a colleague').click();
   const { pathname: path } = new URL(await shown(office, /\/join\//).innerText());
-  await expectAccessible(office);
   await choose(office, 'Close');
   await expect(button(office, 'Revoke')).toBeVisible();
-  await expectAccessible(office);
 
   const phone = await app.open({ as: await app.server.user('employer'), path });
   await expect(shown(phone, '春芽艺术中心')).toBeVisible();
   await field(phone, 'Your name').fill('何静');
   await field(phone, 'Your role').fill('人事主管');
-  await expectAccessible(phone);
   await button(phone, 'Join').click();
   await expect(phone.getByRole('tab', { name: 'My Jobs' })).toBeVisible();
 

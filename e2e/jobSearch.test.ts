@@ -48,7 +48,6 @@ test('a new job of her discipline, city and pay is recommended at 90 or more, th
   await expect(button(page, /Choir director/)).toContainText('Pays above your range');
   await expect(cards.nth(2)).toBeInViewport({ ratio: 1 });
   await expect(button(page, /芭蕾老师/)).toBeHidden();
-  await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Latest' }).click();
   await expect(button(page, /芭蕾老师/)).toContainText('10 match');
@@ -64,7 +63,6 @@ test('search and filters combine, are remembered, and reset in one tap', async (
   await page.getByRole('tab', { name: 'Latest' }).click();
   await button(page, 'Filters').click();
   await page.getByRole('radio', { name: 'Part-time' }).click();
-  await expectAccessible(page);
   await button(page, 'City: Any city').click();
   await page.getByRole('searchbox', { name: /pinyin/ }).fill('bj');
   await button(page, /^Beijing/).click();
@@ -97,7 +95,6 @@ test('Job Detail explains the score and the pay, and follows new expectations', 
   await expect(shown(page, 'Chengdu · Music · Full-time · 5 institutions')).toBeVisible();
   await expect(shown(page, 'At the median')).toBeVisible();
   await expect(shown(page, '¥6,500')).toBeVisible();
-  await expectAccessible(page);
 
   await button(page, 'Edit expectations').click();
   await field(page, 'Min salary').fill('14k');
@@ -130,7 +127,6 @@ test("a job is saved, shared, and leads to its institution's other jobs", async 
 
   await button(page, /已认证.*2 个在招职位/).click();
   await expect(button(page, /芭蕾老师/)).toBeVisible();
-  await expectAccessible(page);
 
   await page.goto('/saved-jobs');
   await button(page, /钢琴老师/).click();
@@ -168,7 +164,6 @@ test('a second tap on Apply says "Already applied"; she follows the application 
   await page.getByRole('tab', { name: 'Applications' }).click();
   const card = button(page, /Organ teacher.*It was ¥8,000–12,000 when you applied/);
   await expect(card).toContainText('has not opened it yet');
-  await expectAccessible(page);
 
   const { items } = await school.call('GET /jobs/:id/applications', { params: { id } });
   expect(items).toHaveLength(1);

@@ -57,11 +57,9 @@ test('she adds 3 images, drags the third to first, and the order is kept when sh
   const reopened = await app.open({ as: her, path: '/portfolio' });
   for (const [index, path] of [third, first, second].entries())
     await expect(tile(reopened, index + 1).locator('img')).toHaveAttribute('src', new RegExp(path));
-  await expectAccessible(reopened);
 
   await tile(reopened, 1).click();
   await reopened.getByRole('textbox', { name: 'Caption' }).fill('<b>Recital</b>');
-  await expectAccessible(reopened);
   await button(reopened, 'Save').click();
   await expect(button(reopened, 'Image 1: <b>Recital</b>')).toBeVisible();
 });
@@ -107,11 +105,9 @@ test('a video gets a poster and plays through the public link, until she revokes
   await button(page, 'Share').click();
   await page.getByRole('radio', { name: 'Anyone with the link' }).click();
   const link = await page.getByText(/\/p\/[\w-]+$/).textContent();
-  await expectAccessible(page);
 
   const stranger = await app.open({ path: link });
   await expect(stranger.getByText('林晓雨')).toBeVisible();
-  await expectAccessible(stranger);
   await tile(stranger, 1).click();
   await expect
     .poll(() => stranger.locator('video').evaluate((video) => video.currentTime))

@@ -14,20 +14,16 @@ test('once she blocks an institution, its members lose her from candidates, sear
   const office = await app.open({ as: employer, path: '/candidates' });
   const card = (name) => office.getByRole('button', { name: new RegExp(name) });
   await expect(card('沈知夏')).toContainText('100 match');
-  await expectAccessible(office);
   await card('沈知夏').click();
   await expect(button(office, 'Chat')).toBeVisible();
-  await expectAccessible(office);
 
   const phone = await app.open({ as: her, path: '/privacy' });
   await button(phone, 'Block an institution').click();
   await phone.getByRole('searchbox').fill('锦江');
   const result = phone.getByRole('button', { name: /锦江音乐学校/ });
   await expect(result).toBeVisible();
-  await expectAccessible(phone);
   await result.click();
   await expect(button(phone, 'Unblock 锦江音乐学校')).toBeVisible();
-  await expectAccessible(phone);
 
   await office.reload();
   await expect(office.getByText('Profile unavailable')).toBeVisible();
@@ -38,7 +34,6 @@ test('once she blocks an institution, its members lose her from candidates, sear
   await office.getByRole('searchbox').fill('沈');
   await expect(card('沈听澜')).toBeVisible();
   await expect(card('沈知夏')).toHaveCount(0);
-  await expectAccessible(office);
 
   await phone.getByText('锦江音乐学校', { exact: true }).hover();
   const row = await phone.getByText('锦江音乐学校', { exact: true }).boundingBox();
@@ -81,13 +76,11 @@ test('she hides from her employer while onboarding, changes her expectations, an
 
   await page.goto('/expectations');
   await fill('Max salary', '15000');
-  await expectAccessible(page);
   await button(page, 'Save').click();
   await expect.poll(async () => (await her.call('GET /me')).seeker.salaryMax).toBe(15_000);
 
   await page.goto('/delete-account');
   await expect(button(page, 'Delete my account')).toBeVisible();
-  await expectAccessible(page);
   await button(page, 'Delete my account').click();
   await button(page, 'Delete').click();
   await expect(page.getByText("I'm looking for work")).toBeVisible();

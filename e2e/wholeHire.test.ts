@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-import { createInstance } from 'i18next';
 import sharp from 'sharp';
 import { test } from 'vitest';
-import { textsIn } from '../mobile/lib/translations';
 import { expect, setUpWebApp } from './support';
 import { button, choose, field, shown } from './support/locators';
+import { wordsIn } from './support/words';
 
 const app = setUpWebApp({ config: { demo: true } });
 
@@ -41,17 +40,6 @@ const stories = [
 ] as const;
 
 type Story = (typeof stories)[number];
-
-/** The app's own words, by key. */
-function wordsIn(language) {
-  const i18n = createInstance();
-  void i18n.init({
-    lng: language,
-    resources: { [language]: { translation: textsIn(language) } },
-    initAsync: false,
-  });
-  return i18n.t;
-}
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 

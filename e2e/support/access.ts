@@ -1,44 +1,59 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { expect } from 'vitest';
+import { allWords } from './words';
 
-const NARROWEST_PHONE = { width: 320, height: 568 };
+const probe = readFileSync(new URL('layoutProbe.js', import.meta.url), 'utf8');
 
-/** Text and controls that stick out of the screen or of a box that hides the rest, unless they scroll. */
-const FIND_CLIPPED = `[...document.querySelectorAll('[dir], [role=button], input, textarea')]
-  .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-  .filter((element) => {
-    const { left, right, width } = element.getBoundingClientRect();
-    if (width === 0) return false;
-    for (let box = element.parentElement; box; box = box.parentElement) {
-      const { overflowX, textOverflow, webkitLineClamp } = getComputedStyle(box);
-      if (overflowX === 'auto' || overflowX === 'scroll') return false;
-      if (textOverflow === 'ellipsis' || webkitLineClamp !== 'none') return false;
-      const edges = box.getBoundingClientRect();
-      if (overflowX === 'hidden' && (left < edges.left - 1 || right > edges.right + 1)) return true;
-    }
-    return left < -1 || right > innerWidth + 1;
-  })
-  .map((element) => element.ariaLabel ?? element.textContent)`;
+const layouts = {
+  largeText: { viewport: { width: 390, height: 844 }, textScale: 2 },
+  narrow: { viewport: { width: 320, height: 568 }, textScale: 1 },
+};
 
-/** The page as it is now has no serious axe-core violation, and nothing clips at 320 px. */
-export async function expectAccessible(page: Page): Promise<void> {
-  // A dialog that is still fading in would fail the contrast rule.
-  await page.evaluate(`Promise.allSettled(document.getAnimations()
-    .filter(({ effect }) => effect.getTiming().iterations !== Infinity).map(({ finished }) => finished))`);
-  if (!(await page.evaluate('"axe" in window'))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    'axe.run({ resultTypes: ["violations"] })',
+interface CheckOptions {
+  /** How long a layout may take to come right: a list places its rows a few frames late. */
+  settleMs?: number;
+  inEachLayout?: (name: string) => unknown;
+}
+
+async function seriousViolations(page: Page): Promise<string[]> {
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run(layoutProbe.topLayer(), { resultTypes: ['violations'], preload: false })
+      .then(({ violations }) => violations)`,
   );
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
     );
-  expect(serious, `axe-core on ${page.url()}`).toEqual([]);
+}
+
+/** Serious axe-core violations, and what clips at 320 px or with text of twice the size. */
+export async function findAccessFaults(
+  page: Page,
+  { settleMs = 3000, inEachLayout }: CheckOptions = {},
+): Promise<string[]> {
+  if (!(await page.evaluate('"axe" in window'))) {
+    await page.evaluate(
+      `${axe.source}; ${probe}; layoutProbe.prepare(${JSON.stringify(allWords)})`,
+    );
+  }
+  await page.evaluate('layoutProbe.finishAnimations()');
+  const faults = await seriousViolations(page);
+  await inEachLayout?.('usual');
 
   const usual = page.viewportSize()!;
-  await page.setViewportSize(NARROWEST_PHONE);
-  await expect.poll(() => page.evaluate(FIND_CLIPPED), { timeout: 10_000 }).toEqual([]);
+  for (const [name, { viewport, textScale }] of Object.entries(layouts)) {
+    await page.setViewportSize(viewport);
+    const found = await page.evaluate<string[]>(`layoutProbe.check(${textScale}, ${settleMs})`);
+    faults.push(...found.map((fault) => `${name}, ${fault}`));
+    await inEachLayout?.(name);
+  }
   await page.setViewportSize(usual);
+  return faults;
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await findAccessFaults(page), page.url()).toEqual([]);
 }
