@@ -5,6 +5,7 @@ import { id } from '@art-jobs/contract/fields';
 import type { Page } from '@art-jobs/contract/paging';
 import { searchWords } from '@art-jobs/contract/typed';
 import { and, desc, eq, gt, not, sql, type SQL } from 'drizzle-orm';
+import { containing } from '../../platform/database/like';
 import { z } from 'zod';
 import type { Context } from '../../platform/feature';
 import { cursorTime, decodeCursor, toPage } from '../../platform/http/cursor';
@@ -21,8 +22,7 @@ function mentionsAll(side: Side, words: string[]): SQL {
       where users.id = ${conversations[`${otherSide(side)}Id`]} and users.deleted_at is null),
     (select name from institutions where institutions.id = conversations.institution_id),
     (select title from jobs where jobs.id = conversations.job_id)), nfkc))`;
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`${names} like all (${sql.param(patterns)}::text[])`;
+  return sql`${names} like all (${sql.param(words.map(containing))}::text[])`;
 }
 
 function passesFilters(

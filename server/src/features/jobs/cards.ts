@@ -4,7 +4,7 @@ import type { JobCard } from '@art-jobs/contract/jobs/schemas';
 import type { Discipline } from '@art-jobs/contract/vocabulary';
 import type { Viewer } from '../../platform/http/viewer';
 import type { Platform } from '../../platform/platform';
-import { cardsQuery, type CardRow } from './cardsQuery';
+import { cardsByIdQuery, type CardRow } from './cardsQuery';
 
 /** What is left of a withheld job in a list that someone keeps, such as her applications. */
 const withheld = {
@@ -24,7 +24,7 @@ export interface CardReading {
 
 const iso = (ms: number): string => new Date(ms).toISOString();
 
-function toCard(row: CardRow, viewer: Viewer | null, now: Date, scoredAt: Date): JobCard {
+export function toCard(row: CardRow, viewer: Viewer | null, now: Date, scoredAt = now): JobCard {
   const card: JobCard = {
     id: row.id,
     institutionId: row.institution_id,
@@ -43,7 +43,7 @@ function toCard(row: CardRow, viewer: Viewer | null, now: Date, scoredAt: Date):
     state: row.state,
     createdAt: iso(row.created_ms),
     updatedAt: iso(row.updated_ms),
-    publishedAt: row.published_ms === null ? null : iso(row.published_ms),
+    publishedAt: row.publishedMs === null ? null : iso(row.publishedMs),
     institution: {
       id: row.institution_id,
       name: row.institution_name,
@@ -76,14 +76,13 @@ export async function readCardsWithStanding(
   { pool, clock }: Platform,
   viewer: Viewer | null,
   ids: string[],
-  scoredAt = clock.now(),
 ): Promise<CardReading[]> {
   if (ids.length === 0) return [];
   const values = [ids, viewer?.userId, viewer?.membership?.institutionId];
-  const { rows } = await pool.query<CardRow>({ ...cardsQuery, values });
+  const { rows } = await pool.query<CardRow>({ ...cardsByIdQuery, values });
   const now = clock.now();
   return rows.map((row) => {
-    const card = toCard(row, viewer, now, scoredAt);
+    const card = toCard(row, viewer, now);
     const isWithheld = row.moderated && !card.own && viewer?.role !== 'admin';
     return { card: isWithheld ? { ...card, ...withheld } : card, isWithheld };
   });
@@ -94,7 +93,6 @@ export async function readJobCards(
   platform: Platform,
   viewer: Viewer | null,
   ids: string[],
-  scoredAt?: Date,
 ): Promise<JobCard[]> {
-  return (await readCardsWithStanding(platform, viewer, ids, scoredAt)).map(({ card }) => card);
+  return (await readCardsWithStanding(platform, viewer, ids)).map(({ card }) => card);
 }

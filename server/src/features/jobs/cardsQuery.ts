@@ -25,7 +25,7 @@ export interface CardRow extends Pick<JobCard, KeptNames> {
   pay_note: string;
   created_ms: number;
   updated_ms: number;
-  published_ms: number | null;
+  publishedMs: number | null;
   institution_name: string;
   institution_city: string;
   institution_disciplines: string;
@@ -40,35 +40,41 @@ export interface CardRow extends Pick<JobCard, KeptNames> {
   reply_minutes: number | null;
 }
 
-const ms = (column: string): string => `round(date_part('epoch', ${column}) * 1000)`;
+const epochMs = (column: string): string => `round(date_part('epoch', ${column}) * 1000)`;
 
 /**
- * Takes job ids, the viewer and her institution. Every list of jobs ends here, so it is prepared,
- * and its columns are flat numbers and text, which cost far less than JSON, arrays and timestamps.
+ * The cards of `wanted`, a relation with a `job_id`, as `seeker` sees them. Every list of jobs ends
+ * here, so the columns are flat numbers and text, which cost far less than JSON and timestamps.
  */
-export const cardsQuery = {
-  name: 'job-cards',
-  text: `
+export function cardsSql(wanted: string, seeker: string, moreColumns = ''): string {
+  return `
     select j.id, j.institution_id, j.posted_by, j.title, j.discipline, j.type, j.city, j.salary_min,
       j.salary_max, j.description, j.requirements, j.headcount, j.address, j.pay_note, j.state,
-      ${ms('j.created_at')} as created_ms, ${ms('j.updated_at')} as updated_ms,
-      ${ms('j.published_at')} as published_ms,
+      ${epochMs('j.created_at')} as created_ms, ${epochMs('j.updated_at')} as updated_ms,
+      ${epochMs('j.published_at')} as "publishedMs",
       i.name as institution_name, i.city as institution_city, i.verify_state,
       array_to_string(i.disciplines, ' ') as institution_disciplines,
       i.verify_state = 'approved' and i.suspended_at is null and i.dissolved_at is null as verified,
       j.taken_down_at is not null or i.suspended_at is not null as moderated,
       u.display_name as recruiter_name, m.title as recruiter_title,
-      ${ms('u.last_active_at')} as last_active_ms, f.percent as reply_rate, f.minutes as reply_minutes,
+      ${epochMs('u.last_active_at')} as last_active_ms, f.percent as reply_rate, f.minutes as reply_minutes,
       (select json_build_object('id', a.id, 'state', a.state) from applications a
-        where a.seeker_id = $2 and a.job_id = j.id) as application,
-      exists (select from saved_jobs s where s.seeker_id = $2 and s.job_id = j.id) as saved,
-      exists (select from blocks b where b.seeker_id = $2 and b.institution_id = i.id) as blocked
-    from unnest((select $1::uuid[])) with ordinality as wanted (id, place)
-      join jobs j on j.id = wanted.id
+        where a.seeker_id = ${seeker} and a.job_id = j.id) as application,
+      exists (select from saved_jobs s where s.seeker_id = ${seeker} and s.job_id = j.id) as saved,
+      exists (select from blocks b where b.seeker_id = ${seeker} and b.institution_id = i.id) as blocked
+      ${moreColumns}
+    from ${wanted}
+      join jobs j on j.id = wanted.job_id
       join institutions i on i.id = j.institution_id
       left join members m on m.user_id = j.posted_by and m.institution_id = i.id
       left join users u on u.id = m.user_id and u.suspended_at is null
-      left join reply_figures f on f.user_id = u.id
+      left join reply_figures f on f.user_id = u.id`;
+}
+
+/** Takes job ids, the viewer and her institution. */
+export const cardsByIdQuery = {
+  name: 'job-cards',
+  text: `${cardsSql('unnest((select $1::uuid[])) with ordinality as wanted (job_id, place)', '$2')}
     where j.published_at is not null or (i.id = $3 and j.deleted_at is null)
     order by wanted.place`,
 };

@@ -73,6 +73,8 @@ export function openDatabase(
             connectionTimeoutMillis: 10_000,
             keepAlive: true,
             keepAliveInitialDelayMillis: 10_000,
+            // A high estimate makes PostgreSQL compile a query on every run: 100 ms for one of 2 ms.
+            onConnect: (client) => client.query('set jit = off'),
           })
         : await openEmbedded(database, config.dataDir, log, cleanups);
     cleanups.add(() => pool.end());

@@ -1,64 +1,84 @@
 import type { QueryConfig } from 'pg';
-import { all, bandSql, placeSql } from './bandSql';
-import type { Band } from './bands';
-import { plannedStatement, preparedStatement, type Bind } from './statement';
-import type { Walk } from './walk';
+import { cardsSql } from '../cardsQuery';
+import { bandSql, type Shape } from './bandSql';
+import type { Age, Band } from './bands';
+import { searchTerms } from './search';
+import { preparedStatement, type Terms } from './statement';
+import { byTime, freshSince, type Place, type Rank, type Walk } from './walk';
 
-/** What is still wanted of a band: its best `count` listings with scores from `top` to `bottom`. */
+/** What is still wanted of a band: its best `count` listings that score `bottom` or more. */
 export interface Demand {
-  top: number;
+  /** Fresh first, each with the highest score that it can still give. */
+  ages: { age: Age; top: number }[];
   bottom: number;
   count: number;
-  /** How many of the band's newest listings to try before an index on pay or text takes over. */
+  /** How many of the newest listings to try before an index on pay or text takes over. */
   probeRows: number;
 }
 
 /** When nothing fits in this first share of its rows, the probe gives up at once. */
 const GLANCE = 1 / 16;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const ABOVE_ALL: Rank = { score: 101, publishedMs: 0, id: FIRST_ID };
 
-function writeBandQuery(walk: Walk, band: Band, demand: Demand, bind: Bind): string {
-  const { score, inScope, inTime, fits, reachesIndex, hasWords } = bandSql(walk, band, bind);
-  const { after } = walk;
-  const [top, count] = [bind(demand.top, 'int'), bind(demand.count, 'int')];
+const instant = (ms: number): Terms[string] => ['timestamptz', new Date(ms).toISOString()];
 
-  const atTopScore = inTime(demand.top);
-  const newest = (rows: number): string => `(
-    select * from listings where ${inScope} and ${atTopScore}
-    order by published_at desc, job_id desc limit ${rows}) newest`;
-  const probe = `
-    select ${top} as score, published_at, job_id from ${newest(demand.probeRows)}
-    where exists (select from ${newest(Math.ceil(demand.probeRows * GLANCE))} where ${fits})
-      and ${all([fits, score && `${score} = ${top}`])}
-    order by published_at desc, job_id desc limit ${count}`;
-
-  const isInDemand = all([
-    inTime(demand.top === demand.bottom ? demand.top : null),
-    score && `${score} >= ${bind(demand.bottom, 'int')}`,
-    score &&
-      after &&
-      `(${score}, published_at, job_id) < (${bind(after.score, 'int')}, ${placeSql(after, bind)})`,
-  ]);
-  // `offset 0` keeps the planner from scanning by time again, where that could mean the whole band.
-  const fence = hasWords || (score && !band.isFresh) ? 'offset 0' : '';
-  const sweep = `
-    select ${score ?? top} as score, published_at, job_id
-    from (select * from listings where ${inScope} and ${fits} and ${reachesIndex} ${fence}) fitting
-    where (select count(*) from probed) < ${count} and ${isInDemand}
-    order by ${score ? 'score desc,' : ''} published_at desc, job_id desc limit ${count}`;
-
-  return `
-    with probed as materialized (${probe})
-    select * from probed where (select count(*) from probed) = ${count}
-    union all (${sweep})`;
+/** The listings of this age and score that the walk has yet to show all lie before this place. */
+function startOf(walk: Walk, age: Age, score: number): Place {
+  const { now, after } = walk;
+  const edge =
+    age === 'fresh'
+      ? { publishedMs: now.getTime(), id: LAST_ID }
+      : { publishedMs: freshSince(walk), id: FIRST_ID };
+  return after?.score === score && byTime(after, edge) > 0 ? after : edge;
 }
 
-/**
- * Two ways to the same rows, in one statement. The probe reads the band newest first and stops once
- * it has enough at the top score. Only when those are scarce does the sweep run and rank every
- * listing that fits, and what made them scarce (her pay, a filter, a word) also narrows its index.
- */
+function termsOf(walk: Walk, band: Band, demand: Demand): Terms {
+  const { expectations, filters } = walk;
+  const after = walk.after ?? ABOVE_ALL;
+  const terms: Terms = {
+    viewer_id: ['uuid', walk.viewerId],
+    discipline: ['text', band.discipline.is],
+    other_discipline: ['text', band.discipline.isNot ?? ''],
+    city: ['text', band.city.is],
+    other_city: ['text', band.city.isNot ?? ''],
+    type: ['text', filters.type],
+    least_pay: ['int', filters.salaryMin],
+    her_min: ['int', expectations?.salaryMin],
+    her_max: ['int', expectations?.salaryMax],
+    base: ['int', band.base],
+    bottom: ['int', demand.bottom],
+    wanted: ['int', demand.count],
+    probe_rows: ['int', demand.probeRows],
+    glance_rows: ['int', Math.ceil(demand.probeRows * GLANCE)],
+    began_at: instant(walk.now.getTime()),
+    fresh_since: instant(freshSince(walk)),
+    after_score: ['int', after.score],
+    after_at: instant(after.publishedMs),
+    after_id: ['uuid', after.id],
+  };
+  for (const { age, top } of demand.ages) {
+    const start = startOf(walk, age, top);
+    terms[`${age}_top`] = ['int', top];
+    terms[`${age}_start_at`] = instant(start.publishedMs);
+    terms[`${age}_start_id`] = ['uuid', start.id];
+  }
+  return walk.words.length > 0 ? { ...terms, ...searchTerms(walk, band) } : terms;
+}
+
+/** The listings in demand, with their cards, in one round trip. */
 export function bandQuery(walk: Walk, band: Band, demand: Demand): QueryConfig {
-  const { q, type, salaryMin } = walk.filters;
-  const statement = q || type || salaryMin !== undefined ? plannedStatement : preparedStatement;
-  return statement((bind) => writeBandQuery(walk, band, demand, bind));
+  const shape: Shape = {
+    inDiscipline: band.discipline.is !== undefined,
+    inCity: band.city.is !== undefined,
+    pay: band.pay,
+    hasType: walk.filters.type !== undefined,
+    hasLeastPay: walk.filters.salaryMin !== undefined,
+    hasWords: walk.words.length > 0,
+    ages: demand.ages.map(({ age }) => age),
+  };
+  return preparedStatement(`feed ${Object.values(shape).join()}`, termsOf(walk, band, demand), () =>
+    cardsSql(`(${bandSql(shape)}) wanted`, 'given.viewer_id', ', wanted.score'),
+  );
 }

@@ -1,103 +1,128 @@
-import { FRESH_MS } from '@art-jobs/contract/jobs/match';
+import { matchWeights } from '@art-jobs/contract/jobs/match';
 import { limits } from '@art-jobs/contract/limits';
-import { searchWords } from '@art-jobs/contract/typed';
 import { disciplines, jobTypes } from '@art-jobs/contract/vocabulary';
-import { dayKeys, facetKey, keysOfWord, keysWithin } from '../searchKeys';
-import type { Band } from './bands';
+import type { Age, Band } from './bands';
 import { salaryPointsSql } from './scoreSql';
-import type { Bind } from './statement';
-import { byTime, type Place, type Walk } from './walk';
+import { HAS_WORDS, hasKeysSql } from './search';
 
-/** A band under a walk's filters and cursor, as SQL on `listings`. */
-export interface BandSql {
-  /** Null when the whole band has one score. */
-  score: string | null;
-  /** What an index by time starts with. */
-  inScope: string;
-  /** The band's span of time; given a score, only the part where that score is past the cursor. */
-  inTime(score: number | null): string;
-  /** The rest of what makes a listing belong. */
-  fits: string;
-  /** Changes no result. It spells out what lets the pay and search indexes find the rows. */
-  reachesIndex: string;
+/** All that the text of a band's statement depends on. The rest is in `given`. */
+export interface Shape {
+  inDiscipline: boolean;
+  inCity: boolean;
+  pay: Band['pay'];
+  hasType: boolean;
+  hasLeastPay: boolean;
   hasWords: boolean;
+  ages: Age[];
 }
 
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
-const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+const NEWEST_FIRST = 'published_at desc, job_id desc';
 
-export function all(conditions: (string | false | null | undefined)[]): string {
-  return conditions.filter(Boolean).join(' and ') || 'true';
-}
+const paySql = {
+  overlaps: 'salary_max >= given.her_min and salary_min <= given.her_max',
+  apart: '(salary_max < given.her_min or salary_min > given.her_max)',
+  any: 'true',
+};
+
+const ageSql = {
+  fresh: 'published_at between given.fresh_since and given.began_at',
+  older: 'published_at < given.fresh_since',
+};
 
 const oneOf = (values: readonly string[]): string => `any('{${values.join()}}'::text[])`;
 
-export function placeSql({ publishedAt, id }: Place, bind: Bind): string {
-  return `${bind(publishedAt, 'timestamptz')}, ${bind(id, 'uuid')}`;
+function all(...conditions: (string | false)[]): string {
+  return conditions.filter(Boolean).join(' and ') || 'true';
 }
 
-function freshSince(now: Date): string {
-  return new Date(now.getTime() - FRESH_MS).toISOString();
+/**
+ * The probe reads newest first and stops once it has enough at the top score. Only when those are
+ * scarce does a sweep rank every listing that fits, through the index on what made them scarce.
+ */
+function bestOfAge(shape: Shape, age: Age, count: string): string {
+  const { inDiscipline, inCity, pay, hasType, hasLeastPay, hasWords } = shape;
+  const top = `given.${age}_top`;
+  const hasScores = pay === 'overlaps';
+  const score = hasScores
+    ? `(given.base + ${age === 'fresh' ? matchWeights.fresh : 0}
+        + ${salaryPointsSql('given.her_min', 'given.her_max')})`
+    : top;
+  const inScope = all(
+    inDiscipline && 'discipline = given.discipline',
+    inCity && 'city = given.city',
+  );
+  const isAtTop = all(
+    age === 'fresh' && 'published_at >= given.fresh_since',
+    `(published_at, job_id) < (given.${age}_start_at, given.${age}_start_id)`,
+  );
+  const fits = all(
+    !inDiscipline && 'discipline <> given.other_discipline',
+    !inCity && 'city <> given.other_city',
+    hasType && 'type = given.type',
+    hasLeastPay && 'salary_max >= given.least_pay',
+    paySql[pay],
+  );
+  const belongs = all(fits, hasWords && HAS_WORDS);
+
+  const newest = (rows: string): string => `(
+    select * from listings where ${inScope} and ${isAtTop}
+    order by ${NEWEST_FIRST} limit ${rows}) newest`;
+  const glance = newest('given.glance_rows');
+  const probe = `
+    select ${top} as score, published_at, job_id from ${newest('given.probe_rows')}
+    where exists (select from ${glance} where ${belongs})
+      and ${all(belongs, hasScores && `${score} = ${top}`)}
+    order by ${NEWEST_FIRST} limit ${count}`;
+
+  const isInDemand = hasScores
+    ? `${ageSql[age]} and ${score} >= given.bottom
+      and (${score}, published_at, job_id) < (given.after_score, given.after_at, given.after_id)`
+    : isAtTop;
+  const ranked = (rows: string, condition = 'true'): string => `
+    select ${score} as score, published_at, job_id from (select * from listings where ${rows}) fitting
+    where ${isInDemand} and ${condition}
+    order by ${hasScores ? 'score desc,' : ''} ${NEWEST_FIRST}`;
+  // These change no result. They spell out what lets a pay index find the rows.
+  const reachesIndex = all(
+    !inDiscipline && `discipline = ${oneOf(disciplines)}`,
+    !hasType && `type = ${oneOf(jobTypes)}`,
+    hasScores && `salary_max <= ${limits.salary.spread} * given.her_max`,
+  );
+  // `offset 0` keeps the planner from scanning by time again, where that could be a long way.
+  const isFenced =
+    hasWords || hasType || hasLeastPay || (hasScores && !(inCity && age === 'fresh'));
+  const byPay = ranked(`${all(inScope, fits, reachesIndex)} ${isFenced ? 'offset 0' : ''}`);
+  const byText = ranked(`${hasKeysSql(inDiscipline, age)} offset 0`, all(inScope, belongs));
+
+  const isShort = `(select count(*) from probed) < ${count}`;
+  const sweep = hasWords
+    ? `select swept.* from (
+        select count(*) filter (where ${fits}) < count(*) filter (where ${HAS_WORDS}) as is_pay_rarer
+        from ${glance}) seen,
+      lateral (
+        (select * from (${byPay} offset 0) best where seen.is_pay_rarer
+          and (select ${HAS_WORDS} from listings where job_id = best.job_id) limit ${count})
+        union all select * from (${byText} limit ${count}) best where not seen.is_pay_rarer
+        offset 0) swept
+      where ${isShort}`
+    : `select * from (${byPay} limit ${count}) best where ${isShort}`;
+
+  return `
+    with probed as materialized (${probe})
+    select * from probed where not ${isShort}
+    union all (${sweep})`;
 }
 
-/** The band's listings with this score all lie before this place. */
-function startOf({ now, after }: Walk, band: Band, score: number | null): Place {
-  const edge = band.isFresh
-    ? { publishedAt: now.toISOString(), id: LAST_ID }
-    : { publishedAt: freshSince(now), id: FIRST_ID };
-  return after?.score === score && byTime(after, edge) > 0 ? after : edge;
-}
-
-function searchCondition({ now, filters }: Walk, band: Band, words: string[], bind: Bind): string {
-  const keys = words.flatMap(keysOfWord);
-  if (band.city.is) keys.push(facetKey.city(band.city.is));
-  if (filters.type) keys.push(facetKey.type(filters.type));
-  const freshDays = band.isFresh ? dayKeys(freshSince(now), now.toISOString()) : null;
-  const { is, isNot } = band.discipline;
-  const choices = (is ? [is] : disciplines.filter((each) => each !== isNot)).map((discipline) => {
-    const hasKeys = `search_keys @> ${bind(keysWithin(discipline, keys), 'int[]')}`;
-    // Said twice, which squares the planner's estimate. It takes any unknown key for one in a few
-    // hundred, and would then read a whole pay index as well, to narrow down a handful of rows.
-    return all([
-      hasKeys,
-      hasKeys,
-      freshDays && `search_keys && ${bind(keysWithin(discipline, freshDays), 'int[]')}`,
-    ]);
-  });
-  return `(${choices.join(' or ')})`;
-}
-
-export function bandSql(walk: Walk, band: Band, bind: Bind): BandSql {
-  const { now, expectations, filters } = walk;
-  const { discipline, city, pay } = band;
-  const words = searchWords(filters.q ?? '');
-  const min = expectations && bind(expectations.salaryMin, 'int');
-  const max = expectations && bind(expectations.salaryMax, 'int');
-  const isRecent = band.isFresh && `published_at >= ${bind(freshSince(now), 'timestamptz')}`;
-  return {
-    score:
-      pay === 'overlaps' ? `(${bind(band.base, 'int')} + ${salaryPointsSql(min!, max!)})` : null,
-    inScope: all([
-      discipline.is && `discipline = ${bind(discipline.is, 'text')}`,
-      city.is && `city = ${bind(city.is, 'text')}`,
-    ]),
-    inTime: (score) =>
-      all([isRecent, `(published_at, job_id) < (${placeSql(startOf(walk, band, score), bind)})`]),
-    fits: all([
-      discipline.isNot && `discipline <> ${bind(discipline.isNot, 'text')}`,
-      city.isNot && `city <> ${bind(city.isNot, 'text')}`,
-      filters.type && `type = ${bind(filters.type, 'text')}`,
-      filters.salaryMin !== undefined && `salary_max >= ${bind(filters.salaryMin, 'int')}`,
-      pay === 'overlaps' && `salary_max >= ${min} and salary_min <= ${max}`,
-      pay === 'apart' && `(salary_max < ${min} or salary_min > ${max})`,
-      ...words.map((word) => `strpos(search_text, ${bind(word, 'text')}) > 0`),
-    ]),
-    reachesIndex: all([
-      !discipline.is && `discipline = ${oneOf(disciplines)}`,
-      !filters.type && `type = ${oneOf(jobTypes)}`,
-      pay === 'overlaps' && `salary_max <= ${limits.salary.spread} * ${max}`,
-      words.length > 0 && searchCondition(walk, band, words, bind),
-    ]),
-    hasWords: words.length > 0,
-  };
+/** The best `given.wanted` listings of a band. Older ones are read only if the fresh fall short. */
+export function bandSql(shape: Shape): string {
+  const [first, second] = shape.ages as [Age, Age?];
+  const best = bestOfAge(shape, first, 'given.wanted');
+  if (!second) return best;
+  return `
+    with best as materialized (${best})
+    select * from best
+    union all
+    select rest.* from (select given.wanted - count(*) as count from best) missing,
+      lateral (select * from (${bestOfAge(shape, second, 'missing.count')}) older
+        where missing.count > 0 offset 0) rest`;
 }

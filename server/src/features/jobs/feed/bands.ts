@@ -12,15 +12,24 @@ export interface Choice<Value> {
   isNot?: Value;
 }
 
-/** Listings that agree on every part of the score but the amount of salary overlap. */
+export type Age = 'fresh' | 'older';
+
+/** Listings that agree on discipline and city, and on whether the salary shares a figure with hers. */
 export interface Band {
   discipline: Choice<Discipline>;
   city: Choice<string>;
-  isFresh: boolean;
-  /** Whether the salary shares a figure with her range. */
   pay: 'overlaps' | 'apart' | 'any';
-  /** The score without salary points. */
+  /** The points for discipline and city. */
   base: number;
+}
+
+/**
+ * A band's listings of one age. Freshness is worth as much as the widest gap in salary points, so
+ * the fresh half of a band always ranks above its older half.
+ */
+export interface Half {
+  band: Band;
+  age: Age;
   best: number;
   worst: number;
 }
@@ -31,34 +40,36 @@ function choose<Value>(hers: Value, isSame: boolean, filter?: Value): Choice<Val
   return (filter === hers) === isSame ? { is: filter } : null;
 }
 
-const both = [true, false];
+const ages = ['fresh', 'older'] as const;
 
-/** Together the bands hold each listing of the feed once. The most promising comes first. */
-export function bandsOf({ expectations, filters }: Walk): Band[] {
+/** Together they hold each listing of the feed once. The most promising comes first. */
+export function halvesOf({ expectations, filters }: Walk): Half[] {
   if (!expectations) {
-    const chosen = { discipline: { is: filters.discipline }, city: { is: filters.city } };
-    return both.map((isFresh) => ({ ...chosen, isFresh, pay: 'any', base: 0, best: 0, worst: 0 }));
+    const [discipline, city] = [{ is: filters.discipline }, { is: filters.city }];
+    const band: Band = { discipline, city, pay: 'any', base: 0 };
+    return ages.map((age) => ({ band, age, best: 0, worst: 0 }));
   }
-  const bands: Band[] = [];
-  for (const isFresh of both) {
-    for (const isHerDiscipline of both) {
-      for (const isHerCity of both) {
-        const discipline = choose(expectations.discipline, isHerDiscipline, filters.discipline);
-        const city = choose(expectations.city, isHerCity, filters.city);
-        if (!discipline || !city) continue;
-        const base =
-          (isHerDiscipline ? matchWeights.discipline : 0) +
-          (isHerCity ? matchWeights.city : 0) +
-          (isFresh ? matchWeights.fresh : 0);
-        const shared = { discipline, city, isFresh, base };
-        const worst = Math.max(base + SALARY_TOUCH_POINTS, RECOMMENDED_SCORE);
-        bands.push(
-          { ...shared, pay: 'overlaps', best: base + matchWeights.salary, worst },
-          { ...shared, pay: 'apart', best: base, worst: base },
+  const halves: Half[] = [];
+  for (const isHerDiscipline of [true, false]) {
+    for (const isHerCity of [true, false]) {
+      const discipline = choose(expectations.discipline, isHerDiscipline, filters.discipline);
+      const city = choose(expectations.city, isHerCity, filters.city);
+      if (!discipline || !city) continue;
+      const base =
+        (isHerDiscipline ? matchWeights.discipline : 0) + (isHerCity ? matchWeights.city : 0);
+      const overlapping: Band = { discipline, city, base, pay: 'overlaps' };
+      const apart: Band = { discipline, city, base, pay: 'apart' };
+      for (const age of ages) {
+        const points = base + (age === 'fresh' ? matchWeights.fresh : 0);
+        const worst = Math.max(points + SALARY_TOUCH_POINTS, RECOMMENDED_SCORE);
+        halves.push(
+          { band: overlapping, age, best: points + matchWeights.salary, worst },
+          { band: apart, age, best: points, worst: points },
         );
       }
     }
   }
-  // The sort is stable, so among equals the fresh bands stay first.
-  return bands.filter(({ best }) => best >= RECOMMENDED_SCORE).sort((a, b) => b.best - a.best);
+  return halves
+    .filter(({ best }) => best >= RECOMMENDED_SCORE)
+    .sort((a, b) => b.best - a.best || ages.indexOf(a.age) - ages.indexOf(b.age));
 }

@@ -1,22 +1,21 @@
 import type { QueryConfig } from 'pg';
 
-export type Bind = (value: unknown, type: string) => string;
+/** Named values with their SQL types. A statement reads each as `given.name`. */
+export type Terms = Record<string, [type: string, value: unknown]>;
 
-const names = new Map<string, string>();
-
-/** Planned afresh for its values, so that statistics can choose the index. */
-export function plannedStatement(write: (bind: Bind) => string): QueryConfig {
-  const values: unknown[] = [];
-  return { text: write((value, type) => `$${values.push(value)}::${type}`), values };
-}
+const texts = new Map<string, string>();
 
 /**
- * Planned once per connection, for statements that take longer to plan than to run. The subselects
- * hide the values from the planner, which would otherwise find them worth a new plan each time.
+ * Written once per name and planned once per connection, since planning takes longer than running.
+ * `offset 0` hides the values from the planner, which would find them worth a new plan each time.
  */
-export function preparedStatement(write: (bind: Bind) => string): QueryConfig {
-  const values: unknown[] = [];
-  const text = write((value, type) => `(select $${values.push(value)}::${type})::${type}`);
-  if (!names.has(text)) names.set(text, `feed-${names.size}`);
-  return { name: names.get(text), text, values };
+export function preparedStatement(name: string, terms: Terms, write: () => string): QueryConfig {
+  if (!texts.has(name)) {
+    const columns = Object.entries(terms).map(
+      ([term, [type]], place) => `$${place + 1}::${type} as ${term}`,
+    );
+    const given = `(select ${columns.join()} offset 0) given`;
+    texts.set(name, `select found.* from ${given}, lateral (${write()}) found`);
+  }
+  return { name, text: texts.get(name)!, values: Object.values(terms).map(([, value]) => value) };
 }

@@ -1,9 +1,11 @@
+import { FRESH_MS } from '@art-jobs/contract/jobs/match';
 import type { JobFilters } from '@art-jobs/contract/jobs/schemas';
 import type { Expectations } from '../../../platform/http/viewer';
+import type { CardRow } from '../cardsQuery';
 
 /** A listing's place in time. */
 export interface Place {
-  publishedAt: string;
+  publishedMs: number;
   id: string;
 }
 
@@ -14,23 +16,31 @@ export interface Rank extends Place {
 
 /** One step through a feed. */
 export interface Walk {
+  viewerId: string;
   /** When the walk began. Freshness is judged then, and later jobs are left out. */
   now: Date;
   /** Null for Latest, where every score is 0. */
   expectations: Expectations | null;
-  filters: JobFilters;
+  filters: Omit<JobFilters, 'q'>;
+  words: string[];
   after: Rank | null;
 }
 
+export function freshSince({ now }: Walk): number {
+  return now.getTime() - FRESH_MS;
+}
+
+export type RankedCardRow = CardRow & Rank;
+
 /** The next `count` listings of a walk, in order. */
-export type Ranker = (walk: Walk, count: number) => Promise<Rank[]>;
+export type Ranker = (walk: Walk, count: number) => Promise<RankedCardRow[]>;
 
 function descending<Value>(a: Value, b: Value): number {
   return Number(a < b) - Number(a > b);
 }
 
 export function byTime(a: Place, b: Place): number {
-  return descending(a.publishedAt, b.publishedAt) || descending(a.id, b.id);
+  return descending(a.publishedMs, b.publishedMs) || descending(a.id, b.id);
 }
 
 export function byRank(a: Rank, b: Rank): number {
