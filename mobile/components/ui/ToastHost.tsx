@@ -31,7 +31,7 @@ export function ToastHost(): ReactElement | null {
     <TopLayer>
       <View
         className="absolute inset-x-0 z-[10000] items-center px-6"
-        style={{ top: top + 64, pointerEvents: 'none' }}
+        style={{ top: top + 6, pointerEvents: 'none' }}
       >
         <View
           role="alert"

@@ -285,7 +285,7 @@ export const chat = subject({
     status: {
       queued: '等待发送',
       sending: '发送中',
-      sent: '已送达',
+      sent: '已发送',
       read: '已读',
     },
     message: {
