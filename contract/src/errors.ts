@@ -53,10 +53,6 @@ export const errors = {
 
 export type ErrorCode = keyof typeof errors;
 
-export const errorMessages = Object.fromEntries(
-  Object.entries(errors).map(([code, { message }]) => [code, message]),
-) as Record<ErrorCode, string>;
-
 export interface ErrorDetails {
   code: ErrorCode;
   /** English. Clients translate by `code` and `values`. */

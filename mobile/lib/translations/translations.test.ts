@@ -1,7 +1,11 @@
-import { errorMessages } from '@art-jobs/contract/errors';
+import { errors } from '@art-jobs/contract/errors';
 import { problemMessages } from '@art-jobs/contract/problems';
 import { textsIn, zhErrors } from '.';
 import { zhProblems } from './problems';
+
+const errorMessages = Object.fromEntries(
+  Object.entries(errors).map(([code, { message }]) => [code, message]),
+);
 
 function flatten(texts: object, prefix = ''): [string, string][] {
   return Object.entries(texts).flatMap(([key, text]) =>
