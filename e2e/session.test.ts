@@ -56,6 +56,27 @@ test('the first jobs need one request, and none of the code for other screens', 
   expect(feeds).toHaveLength(1);
 });
 
+test('jobs that arrive before the script are in the first draw', async () => {
+  const page = await app.open({
+    as: await app.server.seeker(),
+    async prepare(page) {
+      await page.addInitScript(`new MutationObserver(() => {
+        window.firstDraw ||= document.getElementById('root')?.textContent;
+      }).observe(document, { childList: true, subtree: true })`);
+      await page.route(
+        '**/*.js',
+        async (route) => {
+          await expect.poll(() => page.evaluate('window.headStart?.outcome?.status')).toBe(200);
+          await route.continue();
+        },
+        { times: 1 },
+      );
+    },
+  });
+  await expect(jobCard(page)).toBeVisible();
+  expect(await page.evaluate('window.firstDraw')).toContain(await jobCard(page).textContent());
+});
+
 test('an expired token is refreshed once, and a second tab stays signed in', async () => {
   const page = await app.open({ as: await app.server.seeker() });
   await expect(jobCard(page)).toBeVisible();
