@@ -9,10 +9,12 @@ export function validate<Schema extends z.ZodType>(
   input: unknown,
   rootName = 'body',
 ): Validated<z.output<Schema>> {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return { ok: true, value: result.data };
+  // Any option makes zod four times slower, so only bad input is parsed with one.
+  const { issues } = schema.safeParse(input, { reportInput: true }).error ?? result.error;
   const problems: Problems = {};
-  for (const issue of result.error.issues) {
+  for (const issue of issues) {
     problems[issue.path.join('.') || rootName] ??= problemOf(issue);
   }
   return { ok: false, problems };

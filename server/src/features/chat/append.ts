@@ -6,6 +6,7 @@ import { fillPlaceholders, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../platform/database/database';
 import { ApiError } from '../../platform/http/ApiError';
+import { isoTime } from '../../platform/isoTime';
 import type { Platform } from '../../platform/platform';
 import { appendStatement } from './appendStatement';
 import { countAppended, statementName } from './statementName';
@@ -39,7 +40,7 @@ type ResultRow = {
   totals: [userId: string, total: number, version: number][] | null;
 };
 
-const timeOf = (seconds: number): string => new Date(Math.round(seconds * 1000)).toISOString();
+const timeOf = (seconds: number): string => isoTime(Math.round(seconds * 1000));
 
 function encode(drafts: Draft[]): string {
   return JSON.stringify(

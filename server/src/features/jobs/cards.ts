@@ -3,6 +3,7 @@ import { matchScore } from '@art-jobs/contract/jobs/match';
 import type { JobCard } from '@art-jobs/contract/jobs/schemas';
 import type { Discipline } from '@art-jobs/contract/vocabulary';
 import type { Viewer } from '../../platform/http/viewer';
+import { isoTime } from '../../platform/isoTime';
 import type { Platform } from '../../platform/platform';
 import { cardsByIdQuery, type CardRow } from './cardsQuery';
 
@@ -22,8 +23,6 @@ export interface CardReading {
   isWithheld: boolean;
 }
 
-const iso = (ms: number): string => new Date(ms).toISOString();
-
 export function toCard(row: CardRow, viewer: Viewer | null, now: Date, scoredAt = now): JobCard {
   const card: JobCard = {
     id: row.id,
@@ -41,9 +40,9 @@ export function toCard(row: CardRow, viewer: Viewer | null, now: Date, scoredAt 
     address: row.address,
     payNote: row.pay_note,
     state: row.state,
-    createdAt: iso(row.created_ms),
-    updatedAt: iso(row.updated_ms),
-    publishedAt: row.publishedMs === null ? null : iso(row.publishedMs),
+    createdAt: isoTime(row.created_ms),
+    updatedAt: isoTime(row.updated_ms),
+    publishedAt: row.publishedMs === null ? null : isoTime(row.publishedMs),
     institution: {
       id: row.institution_id,
       name: row.institution_name,

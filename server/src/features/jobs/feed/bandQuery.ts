@@ -1,4 +1,5 @@
 import type { QueryConfig } from 'pg';
+import { isoTime } from '../../../platform/isoTime';
 import { cardsSql } from '../cardsQuery';
 import { bandSql, type Shape } from './bandSql';
 import type { Age, Band } from './bands';
@@ -22,7 +23,7 @@ const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 const ABOVE_ALL: Rank = { score: 101, publishedMs: 0, id: FIRST_ID };
 
-const instant = (ms: number): Terms[string] => ['timestamptz', new Date(ms).toISOString()];
+const instant = (ms: number): Terms[string] => ['timestamptz', isoTime(ms)];
 
 /** The listings of this age and score that the walk has yet to show all lie before this place. */
 function startOf(walk: Walk, age: Age, score: number): Place {

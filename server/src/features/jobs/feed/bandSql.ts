@@ -74,14 +74,17 @@ function bestOfAge(shape: Shape, age: Age, count: string): string {
       and ${all(belongs, hasScores && `${score} = ${top}`)}
     order by ${NEWEST_FIRST} limit ${count}`;
 
-  const isInDemand = hasScores
-    ? `${ageSql[age]} and ${score} >= given.bottom
-      and (${score}, published_at, job_id) < (given.after_score, given.after_at, given.after_id)`
-    : isAtTop;
-  const ranked = (rows: string, condition = 'true'): string => `
-    select ${score} as score, published_at, job_id from (select * from listings where ${rows}) fitting
-    where ${isInDemand} and ${condition}
-    order by ${hasScores ? 'score desc,' : ''} ${NEWEST_FIRST}`;
+  // The score is written once, since setting up each copy costs more than running it.
+  const ranked = (rows: string, condition = 'true'): string => {
+    const scored = `select ${score} as score, published_at, job_id
+      from (select * from listings where ${rows}) fitting where ${condition}`;
+    return hasScores
+      ? `select * from (${scored} and ${ageSql[age]} offset 0) scored
+        where score >= given.bottom
+          and (score, published_at, job_id) < (given.after_score, given.after_at, given.after_id)
+        order by score desc, ${NEWEST_FIRST}`
+      : `${scored} and ${isAtTop} order by ${NEWEST_FIRST}`;
+  };
   // These change no result. They spell out what lets a pay index find the rows.
   const reachesIndex = all(
     !inDiscipline && `discipline = ${oneOf(disciplines)}`,

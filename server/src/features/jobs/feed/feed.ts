@@ -6,6 +6,7 @@ import { searchWords } from '@art-jobs/contract/typed';
 import { z } from 'zod';
 import { cursorTime, decodeCursor, toPage } from '../../../platform/http/cursor';
 import { requireAccess, type Viewer } from '../../../platform/http/viewer';
+import { isoTime } from '../../../platform/isoTime';
 import type { Platform } from '../../../platform/platform';
 import { toCard } from '../cards';
 import type { Ranker, Walk } from './walk';
@@ -32,9 +33,9 @@ export async function readFeed(
   const start = cursor ? resume(tab, cursor) : { now, after: null };
   const walk = { ...start, viewerId: viewer.userId, expectations, filters, words: searchWords(q) };
   const { items, nextCursor } = toPage(await rank(walk, limit + 1), limit, (last) => [
-    walk.now,
+    walk.now.toISOString(),
     last.score,
-    new Date(last.publishedMs),
+    isoTime(last.publishedMs),
     last.id,
   ]);
   return { items: items.map((row) => toCard(row, viewer, now, walk.now)), nextCursor };
