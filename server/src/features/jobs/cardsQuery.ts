@@ -43,11 +43,12 @@ export interface CardRow extends Pick<JobCard, KeptNames> {
 const epochMs = (column: string): string => `round(date_part('epoch', ${column}) * 1000)`;
 
 /**
- * The cards of `wanted`, a relation with a `job_id`, as `seeker` sees them. Every list of jobs ends
- * here, so the columns are flat numbers and text, which cost far less than JSON and timestamps.
+ * The `kept` column of `wanted`, a relation with a `job_id`, and each card as `seeker` sees it. Every
+ * list of jobs ends here, so the columns are flat numbers and text, which cost far less than JSON and
+ * timestamps. `offset 0` has each card looked up alone, however many rows the planner expects.
  */
-export function cardsSql(wanted: string, seeker: string, moreColumns = ''): string {
-  return `
+export function cardsSql(wanted: string, kept: string, seeker: string, condition = 'true'): string {
+  return `select ${kept}, card.* from ${wanted}, lateral (
     select j.id, j.institution_id, j.posted_by, j.title, j.discipline, j.type, j.city, j.salary_min,
       j.salary_max, j.description, j.requirements, j.headcount, j.address, j.pay_note, j.state,
       ${epochMs('j.created_at')} as created_ms, ${epochMs('j.updated_at')} as updated_ms,
@@ -62,19 +63,21 @@ export function cardsSql(wanted: string, seeker: string, moreColumns = ''): stri
         where a.seeker_id = ${seeker} and a.job_id = j.id) as application,
       exists (select from saved_jobs s where s.seeker_id = ${seeker} and s.job_id = j.id) as saved,
       exists (select from blocks b where b.seeker_id = ${seeker} and b.institution_id = i.id) as blocked
-      ${moreColumns}
-    from ${wanted}
-      join jobs j on j.id = wanted.job_id
+    from jobs j
       join institutions i on i.id = j.institution_id
       left join members m on m.user_id = j.posted_by and m.institution_id = i.id
       left join users u on u.id = m.user_id and u.suspended_at is null
-      left join reply_figures f on f.user_id = u.id`;
+      left join reply_figures f on f.user_id = u.id
+    where j.id = wanted.job_id and ${condition} offset 0) card`;
 }
 
 /** Takes job ids, the viewer and her institution. */
 export const cardsByIdQuery = {
   name: 'job-cards',
-  text: `${cardsSql('unnest((select $1::uuid[])) with ordinality as wanted (job_id, place)', '$2')}
-    where j.published_at is not null or (i.id = $3 and j.deleted_at is null)
-    order by wanted.place`,
+  text: `${cardsSql(
+    'unnest((select $1::uuid[])) with ordinality as wanted (job_id, place)',
+    'place',
+    '$2',
+    '(j.published_at is not null or (i.id = $3 and j.deleted_at is null))',
+  )} order by wanted.place`,
 };

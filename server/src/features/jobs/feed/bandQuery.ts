@@ -80,6 +80,6 @@ export function bandQuery(walk: Walk, band: Band, demand: Demand): QueryConfig {
     ages: demand.ages.map(({ age }) => age),
   };
   return preparedStatement(`feed ${Object.values(shape).join()}`, termsOf(walk, band, demand), () =>
-    cardsSql(`(${bandSql(shape)}) wanted`, 'given.viewer_id', ', wanted.score'),
+    cardsSql(`(${bandSql(shape)}) wanted`, 'score', 'given.viewer_id'),
   );
 }
