@@ -13,5 +13,7 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };

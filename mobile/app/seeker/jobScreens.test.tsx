@@ -135,7 +135,7 @@ test('an application shows a salary change, and is withdrawn only after a questi
   });
   await sees(/It was ¥9,000–15,000 when you applied/);
   await press('Withdraw');
-  await sees(/you cannot apply to Piano teacher again/);
+  await sees(/you cannot apply to “Piano teacher” again/);
   expect(callsTo('PATCH /applications/:id')).toEqual([]);
   serve({ 'GET /me/applications': onePage(withdrawn) });
   await press('Withdraw');
