@@ -83,9 +83,12 @@ window.layoutProbe = (() => {
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > SLACK &&
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > Math.min(a.height, b.height) / 3;
 
+  /** By height, not by count: an ellipsis also splits a word's box in two. */
+  const spansLines = (rects) => rects.some(({ top }) => top > rects[0].top + SLACK);
+
   const breaksWord = (node) =>
     [...node.data.matchAll(/(?<=^|\s)([A-Za-zé]{2,14}|¥?[\d,]{2,7})\b/g)].some(
-      ({ index, 0: word }) => linesOf(node, index, index + word.length).length > 1,
+      ({ index, 0: word }) => spansLines(linesOf(node, index, index + word.length)),
     );
 
   /** What users wrote may end in an ellipsis. The app's own words may not. */

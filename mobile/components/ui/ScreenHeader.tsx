@@ -35,7 +35,7 @@ export function ScreenHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={pushed ? 1 : 2}>
             {subtitle}
           </Text>
         ) : null}
