@@ -59,7 +59,7 @@ async function startService(recipe: {
   return service;
 }
 
-export async function startPostgres(): Promise<Service> {
+export async function startPostgres(extraArgs: string[] = []): Promise<Service> {
   const [dir, port] = await Promise.all([scratchDir('postgres'), freePort()]);
   const options: SpawnOptions = { cwd: dir };
   // PostgreSQL refuses to run as root.
@@ -83,7 +83,7 @@ export async function startPostgres(): Promise<Service> {
   if (status !== 0) throw new Error(output);
 
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  const args = ['-D', dir, '-h', '127.0.0.1', '-p', String(port), '-k', ''];
+  const args = ['-D', dir, '-h', '127.0.0.1', '-p', String(port), '-k', '', ...extraArgs];
   return startService({
     url,
     dir,
