@@ -29,9 +29,10 @@ export function takesPart(userId: SQLWrapper | string): SQL<boolean> {
   return sql`${userId} in (conversations.seeker_id, conversations.employer_id)`;
 }
 
+// Without `offset 0`, PostgreSQL may hash every block there is for each batch of messages.
 export const isBlocked = sql<boolean>`exists (select from blocks
   where blocks.seeker_id = conversations.seeker_id
-    and blocks.institution_id = conversations.institution_id)`;
+    and blocks.institution_id = conversations.institution_id offset 0)`;
 
 /** Until its first message a chat has not begun, and lasts only while the employer may see her. */
 export function hasLapsedFor(onlooker: Onlooker<SQLWrapper | string>): SQL<boolean> {

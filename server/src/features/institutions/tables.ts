@@ -71,7 +71,10 @@ export const heldCreditCodes = pgTable(
       .notNull()
       .references(() => institutions.id),
   },
-  (table) => [primaryKey({ columns: [table.creditCode, table.institutionId] })],
+  (table) => [
+    primaryKey({ columns: [table.creditCode, table.institutionId] }),
+    index().on(table.institutionId),
+  ],
 );
 
 /** The latest credentials sent for review. An approval copies them to the institution. */

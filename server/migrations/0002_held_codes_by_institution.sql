@@ -1,0 +1,1 @@
+CREATE INDEX "held_credit_codes_institution_id_index" ON "held_credit_codes" USING btree ("institution_id");
