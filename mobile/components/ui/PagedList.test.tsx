@@ -1,16 +1,13 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { usePagedQuery, type PagedQuery } from '@/lib/api/usePagedQuery';
+import { usePagedQuery } from '@/lib/api/usePagedQuery';
 import { renderScreen } from '@/testing/render';
 import { callsTo, noAnswer, refusal, serve, type Call } from '@/testing/server';
 import { PagedList } from './PagedList';
 import { Screen } from './Screen';
 import { Text } from './Text';
 
-let query: PagedQuery<{ id: string }>;
-
-function List({ onQuery = (latest: typeof query) => void (query = latest) }) {
+function List() {
   const jobs = usePagedQuery('GET /jobs', {});
-  onQuery(jobs);
   return (
     <Screen title="List" scroll={false}>
       <PagedList
@@ -25,6 +22,20 @@ function List({ onQuery = (latest: typeof query) => void (query = latest) }) {
 
 const page = (id: string, nextCursor: string | null) => ({ items: [{ id }], nextCursor }) as never;
 const retry = async () => userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+async function pullDown() {
+  const [list] = screen.root.findAll(({ props }) => props.refreshControl);
+  await act(() => list.props.refreshControl.props.onRefresh());
+}
+
+test('pulling down shows the newest rows', async () => {
+  await renderScreen(List, { replies: { 'GET /jobs': page('old', null) } });
+  await screen.findByText('old');
+  serve({ 'GET /jobs': page('new', null) });
+  await pullDown();
+  expect(await screen.findByText('new')).toBeOnTheScreen();
+  expect(screen.queryByText('old')).toBeNull();
+});
 
 test('a failed first page offers Retry, and an empty list says so', async () => {
   await renderScreen(List, {
@@ -56,7 +67,7 @@ test('a refresh without a network keeps every loaded row, under the banner', asy
   await screen.findByText('second');
 
   serve({ 'GET /jobs': () => Promise.reject(noAnswer()) });
-  await act(() => query.refresh());
+  await pullDown();
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(await screen.findByText('second')).toBeOnTheScreen();
 });

@@ -93,5 +93,6 @@ export async function pickCandidates(tx: Queryable, wanted: Wanted): Promise<str
       prospects.set(prospect.id, { ...prospect, score });
     }
   }
+  await tx.execute(sql`set local enable_sort to default`);
   return best().map(({ id }) => id);
 }

@@ -10,7 +10,7 @@ import { createLog } from '../log';
 import { openDatabase } from './database';
 import { migrate, readMigrations } from './migrate';
 
-/** Each release that changes what the tables store adds a line here, and its data in releases/. */
+/** Each release that changes the columns adds a line here, and its data in releases/. */
 const RELEASES = [{ version: '0.1.0', migrations: 1 }];
 
 const cleanups = createCleanups();
