@@ -32,6 +32,8 @@ test('the queue rejects with a reason and approves, and the log shows both', asy
 
   const second = await app.server.employer({ verifyState: 'pending', name: '听澜琴社' });
   await page.reload();
+  // The saved list is drawn first, and may still hold the rejected card.
+  await expect(shown(page, '听澜琴社')).toBeVisible();
   await button(page, 'Approve').click();
   await choose(page, 'Approve');
   await expect(shown(page, 'Nothing here')).toBeVisible();
