@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
 import express from 'express';
 import { createAuthenticator } from './features/accounts/authenticate';
@@ -7,6 +7,7 @@ import { createFeatures } from './features/features';
 import type { Context, Handlers } from './platform/feature';
 import { createApiRouter } from './platform/http/apiRouter';
 import { createErrorHandler } from './platform/http/errorHandler';
+import { createHttpServer } from './platform/http/httpServer';
 import { logRequests } from './platform/http/requestLog';
 import type { Platform } from './platform/platform';
 import { createRealtime } from './platform/realtime/realtime';
@@ -25,8 +26,6 @@ export interface App {
   close(): Promise<void>;
 }
 
-/** Node's five minutes would cut off a 100 MB video on a slow mobile link. */
-const UPLOAD_TIMEOUT_MS = 30 * 60 * 1000;
 const SHUTDOWN_GRACE_MS = 10_000;
 /** Lets thousands of clients reconnect at once; the kernel may cap it lower. */
 const LISTEN_BACKLOG = 8192;
@@ -34,7 +33,7 @@ const LISTEN_BACKLOG = 8192;
 export async function createApp(platform: Platform): Promise<App> {
   const { config, log } = platform;
   const web = express();
-  const httpServer = createServer({ requestTimeout: UPLOAD_TIMEOUT_MS }, web);
+  const httpServer = createHttpServer(web);
   const authenticate = createAuthenticator(platform);
   const context: Context = {
     ...platform,
